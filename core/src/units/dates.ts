@@ -1,0 +1,70 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+
+/** A Singapore calendar day, `YYYY-MM-DD`. String order is date order. */
+export type IsoDate = string;
+
+/** An instant in ISO 8601 with an offset. */
+export type Timestamp = string;
+
+/** A Singapore time of day, `HH:mm`. */
+export type TimeOfDay = string;
+
+const MS_PER_DAY = 86_400_000;
+
+// Singapore has no daylight saving, and time-zone Intl is unreliable on Hermes.
+const SINGAPORE_OFFSET_MS = 8 * 3_600_000;
+
+function toSingaporeIsoString(instant: Date | Timestamp): string {
+  return new Date(
+    new Date(instant).getTime() + SINGAPORE_OFFSET_MS
+  ).toISOString();
+}
+
+export function toSingaporeDate(instant: Date | Timestamp): IsoDate {
+  return toSingaporeIsoString(instant).slice(0, 10);
+}
+
+export function toSingaporeTime(instant: Date | Timestamp): TimeOfDay {
+  return toSingaporeIsoString(instant).slice(11, 16);
+}
+
+export function toSingaporeInstant(date: IsoDate, time: TimeOfDay): Date {
+  return new Date(`${date}T${time}:00+08:00`);
+}
+
+/**
+ * Returns noon of `date` in the device's time zone, for date-fns and date
+ * pickers, which both work in local time. No daylight-saving change moves noon
+ * to another day.
+ */
+export function toLocalNoon(date: IsoDate): Date {
+  const year = Number(date.slice(0, 4));
+  const monthIndex = Number(date.slice(5, 7)) - 1;
+  return new Date(year, monthIndex, Number(date.slice(8, 10)), 12);
+}
+
+/** Returns the calendar day of `localDate` in the device's time zone. */
+export function toIsoDate(localDate: Date): IsoDate {
+  const month = String(localDate.getMonth() + 1).padStart(2, '0');
+  const day = String(localDate.getDate()).padStart(2, '0');
+  return `${localDate.getFullYear()}-${month}-${day}`;
+}
+
+export function addCalendarDays(date: IsoDate, dayCount: number): IsoDate {
+  return toIsoDate(addDays(toLocalNoon(date), dayCount));
+}
+
+/** Clamps to the end of a shorter month: 31 January + 1 is 28 February. */
+export function addCalendarMonths(date: IsoDate, monthCount: number): IsoDate {
+  return toIsoDate(addMonths(toLocalNoon(date), monthCount));
+}
+
+export function countDaysBetween(from: IsoDate, to: IsoDate): number {
+  return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
+}
+
+/** Returns 1 for Monday through 7 for Sunday. */
+export function getIsoWeekday(date: IsoDate): number {
+  return new Date(date).getUTCDay() || 7;
+}
