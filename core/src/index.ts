@@ -25,6 +25,7 @@ export {
   type LoanState,
   type LoanStatus,
 } from './loan/loanState';
+export * from './loan/progress';
 export type { Quote } from './loan/quote';
 export type { AppliedPayment } from './loan/replay';
 
