@@ -22,11 +22,9 @@ export function hasErrorCode(
 
 /** True when the server gave no verdict, so a write may or may not have happened. */
 export function isOutcomeUnknown(error: unknown): boolean {
-  return hasErrorCode(
-    error,
-    'no_connection',
-    'timeout',
-    'unavailable',
-    'internal_error'
-  );
+  return isServerUnreachable(error) || hasErrorCode(error, 'internal_error');
+}
+
+export function isServerUnreachable(error: unknown): boolean {
+  return hasErrorCode(error, 'no_connection', 'timeout', 'unavailable');
 }

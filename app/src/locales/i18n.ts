@@ -1,0 +1,27 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { en } from './en';
+import { FORMATS } from './formats';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // React Native renders strings as text, never as markup.
+  interpolation: { escapeValue: false },
+});
+
+for (const [name, formatValue] of Object.entries(FORMATS)) {
+  i18n.services.formatter?.add(name, formatValue);
+}
+
+/** For code outside components, which use `useTranslation`. */
+export const { t } = i18n;
