@@ -53,7 +53,7 @@ export const spacing = {
   md: 12,
   lg: 16,
   edge: 20,
-  xl: 28,
+  xl: 24,
 } as const;
 
 export const radii = { control: 8, card: 12, hero: 20, round: 999 } as const;
@@ -64,7 +64,8 @@ export const sizes = {
   field: 52,
   button: 56,
   header: 56,
-  row: 60,
+  row: 52,
+  radio: 22,
   multilineField: 92,
   iconSmall: 16,
   icon: 20,

@@ -1,0 +1,37 @@
+import type { JSX, ReactNode } from 'react';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+export interface FieldFrameProps {
+  label: string;
+  /** Follows the label, as in "Tenure · 3–60". */
+  limits?: string;
+  hint?: string;
+  error?: string;
+}
+
+/** Puts a label above a control, and its error or hint below. */
+export function FieldFrame({
+  label,
+  limits,
+  hint,
+  error,
+  children,
+}: FieldFrameProps & { children: ReactNode }): JSX.Element {
+  const message = error ?? hint;
+  useAnnouncement(error);
+  return (
+    <Stack gap="xs">
+      <Text variant="small" color="muted">
+        {limits ? `${label} · ${limits}` : label}
+      </Text>
+      {children}
+      {message ? (
+        <Text variant="small" color={error ? 'danger' : 'muted'}>
+          {message}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}

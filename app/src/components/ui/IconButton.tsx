@@ -1,0 +1,43 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { JSX } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { colors, sizes, type ColorName } from '../../theme';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+  color?: ColorName;
+  size?: number;
+  isBusy?: boolean;
+}
+
+export function IconButton({
+  icon: Icon,
+  label,
+  onPress,
+  color = 'accent',
+  size = sizes.iconLarge,
+  isBusy = false,
+}: IconButtonProps): JSX.Element {
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={isBusy}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        <Icon size={size} color={colors[color]} />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,46 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { JSX, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { usePullToRefresh } from './usePullToRefresh';
+
+interface ListScreenProps<Item> extends ScreenFrameProps {
+  list: FlashListProps<Item>;
+  /** Scrolls with the list, above its rows. */
+  children: ReactNode;
+}
+
+/** A `Screen` whose rows are virtualized. */
+export function ListScreen<Item>({
+  list,
+  children,
+  ...frameProps
+}: ListScreenProps<Item>): JSX.Element {
+  const refreshControl = usePullToRefresh();
+  return (
+    <ScreenFrame {...frameProps}>
+      <FlashList
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <View style={[styles.header, frameProps.isTab && styles.tabHeader]}>
+            {children}
+          </View>
+        }
+        {...list}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.edge, paddingBottom: spacing.edge },
+  header: {
+    gap: spacing.lg,
+    paddingTop: spacing.edge,
+    paddingBottom: spacing.lg,
+  },
+  tabHeader: { paddingTop: spacing.md },
+});

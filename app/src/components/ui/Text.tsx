@@ -1,0 +1,53 @@
+import type { JSX } from 'react';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+import {
+  colors,
+  typography,
+  type ColorName,
+  type TextVariant,
+} from '../../theme';
+
+export const MAX_FONT_SCALE = 2;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isBold?: boolean;
+  isCentered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isBold,
+  isCentered,
+  style,
+  ...props
+}: TextProps): JSX.Element {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        styles.text,
+        variantStyles[variant],
+        { color: colors[color] },
+        isBold && styles.bold,
+        isCentered && styles.centered,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const variantStyles = StyleSheet.create(typography);
+
+const styles = StyleSheet.create({
+  text: { fontVariant: ['tabular-nums'] },
+  bold: { fontWeight: '600' },
+  centered: { textAlign: 'center' },
+});
