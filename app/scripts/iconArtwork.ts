@@ -1,7 +1,7 @@
 import { brandMark, colors } from '../src/theme';
 
 const MARK_SIZE = 100;
-const TILE_RADIUS = 23;
+const TILE_RADIUS = 24;
 
 /** Android shows the central 72 dp of an adaptive icon's 108 dp layer. */
 const ADAPTIVE_LAYER_SIZE = (MARK_SIZE * 108) / 72;
