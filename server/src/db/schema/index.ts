@@ -1,0 +1,6 @@
+export * from './accounts';
+export * from './applications';
+export * from './appointments';
+export * from './loans';
+export * from './operations';
+export * from './terms';

@@ -1,0 +1,5 @@
+import type { PublicHandlers } from '../http/handlers';
+
+export const publicHandlers = {
+  getLender: async ({ lender }) => lender,
+} satisfies Partial<PublicHandlers>;

@@ -1,0 +1,67 @@
+import type { Page } from '@lunas/core';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { getToday, type Context, type TxContext } from '../context';
+import { definePreparedQuery } from '../db/connection';
+import type { RowSelector } from '../db/ownership';
+import { fetchPage, mapPage, type PageQuery } from '../db/pagination';
+import { loans, transactions } from '../db/schema';
+import { assertFound } from '../errors';
+import { computeLoanAccount, type LoanAccount } from './account';
+
+// One statement reads a loan and its transactions, so they share a snapshot.
+const WITH_TRANSACTIONS = { transactions: { orderBy: transactions.ordinal } };
+
+const SELECTOR_CONDITION = and(
+  eq(loans.id, sql.placeholder('id')),
+  eq(loans.userId, sql`coalesce(${sql.placeholder('userId')}, ${loans.userId})`)
+);
+
+const getSelectQuery = definePreparedQuery((db) =>
+  db.query.loans
+    .findFirst({ where: SELECTOR_CONDITION, with: WITH_TRANSACTIONS })
+    .prepare('select_loan')
+);
+
+const getLockQuery = definePreparedQuery((db) =>
+  db
+    .select({ id: loans.id })
+    .from(loans)
+    .where(SELECTOR_CONDITION)
+    .for('no key update')
+    .prepare('lock_loan')
+);
+
+/** Returns the loan as stored, which may be stale. */
+export async function selectLoan(
+  context: Context,
+  { id, userId }: RowSelector
+): Promise<LoanAccount> {
+  const loan = await getSelectQuery(context.db).execute({ id, userId });
+  assertFound(loan, 'Loan');
+  return computeLoanAccount(loan, getToday(context));
+}
+
+export async function selectLoanPage(
+  context: Context,
+  where: SQL | undefined,
+  query: PageQuery
+): Promise<Page<LoanAccount>> {
+  const today = getToday(context);
+  const page = await fetchPage(
+    { table: loans, sortKey: 'disbursedAt', where, query },
+    (clauses) =>
+      context.db.query.loans.findMany({ ...clauses, with: WITH_TRANSACTIONS })
+  );
+  return mapPage(page, (loan) => computeLoanAccount(loan, today));
+}
+
+/**
+ * Is a statement of its own, because one that waits for a lock does not see
+ * the transactions that the previous holder inserted.
+ */
+export async function lockLoanRow(
+  tx: TxContext,
+  { id, userId }: RowSelector
+): Promise<void> {
+  await getLockQuery(tx.db).execute({ id, userId });
+}

@@ -1,0 +1,23 @@
+import { validateProfile } from '@lunas/core';
+import { getToday } from '../context';
+import { runInTransaction } from '../db/transaction';
+import { assertNoFieldErrors } from '../errors';
+import type { BorrowerHandlers } from '../http/handlers';
+import { decryptProfile } from './profile';
+import { loadUser, lockUser, updateUser } from './store';
+
+export const borrowerHandlers = {
+  async getProfile(context, { userId }) {
+    return decryptProfile(context, await loadUser(context, userId));
+  },
+
+  async saveProfile(context, { userId, body }) {
+    assertNoFieldErrors(validateProfile(body, getToday(context)));
+    const encryptedProfile = context.cipher.encryptJson(body);
+    const user = await runInTransaction(context, async (tx) => {
+      await lockUser(tx, userId);
+      return updateUser(tx, userId, { encryptedProfile });
+    });
+    return decryptProfile(context, user);
+  },
+} satisfies Partial<BorrowerHandlers>;
