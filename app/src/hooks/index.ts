@@ -1,4 +1,4 @@
-export { useIsOffline } from './useIsOffline';
+export { useIsOffline, useOfflineReason } from './useIsOffline';
 export { useListMutation } from './useListMutation';
 export { useLoan, useLoans, type LoanWithState } from './useLoans';
 export { useNow, useToday } from './useNow';

@@ -4,6 +4,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
 import { isServerUnreachable } from '../services/ApiError';
 
 /** True when the phone has no network, or a read in use cannot reach the server. */
@@ -35,4 +36,12 @@ export function useIsOffline(): boolean {
           (query) => isServerUnreachable(query.state.error) && query.isActive()
         )
   );
+}
+
+/** Why a button that needs the server is disabled; undefined while online. */
+export function useOfflineReason(
+  action: 'other' | 'pay' | 'submit' | 'book' = 'other'
+): string | undefined {
+  const { t } = useTranslation();
+  return useIsOffline() ? t(`common.offline.reason.${action}`) : undefined;
 }

@@ -6,9 +6,7 @@ import {
   type LoanState,
 } from '@lunas/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { getReconnectInterval, queryKeys, useServices } from '../runtime';
-
-const PENDING_PAYMENT_INTERVAL_MS = 10_000;
+import { queryKeys, useServices } from '../runtime';
 
 export interface LoanWithState extends LoanRecord {
   state: LoanState;
@@ -41,13 +39,9 @@ export function useLoans(): UseQueryResult<LoanWithState[]> {
     queryKey: queryKeys.loans,
     queryFn: () => api.listLoans(),
     select: selectLoans,
-    refetchInterval: ({ state }) =>
-      state.data?.some((loan) => loan.pendingPayment)
-        ? PENDING_PAYMENT_INTERVAL_MS
-        : getReconnectInterval(state.error),
   });
 }
 
-export function useLoan(loanId: string): LoanWithState | undefined {
+export function useLoan(loanId: string | undefined): LoanWithState | undefined {
   return useLoans().data?.find(({ id }) => id === loanId);
 }

@@ -26,7 +26,7 @@ export type StackParamList = {
   Transactions: { loanId?: string } | undefined;
   TransactionDetail: { transactionId: string };
   Profile: { reason: 'firstSignIn' | 'apply' } | undefined;
-  Apply: { prefill: LoanRequestValues } | undefined;
+  Apply: { prefill?: LoanRequestValues } | undefined;
   Applications: undefined;
   ApplicationDetail: { applicationId: string };
   BookAppointment: { purpose: AppointmentPurpose } | undefined;

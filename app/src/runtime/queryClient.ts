@@ -77,3 +77,17 @@ export function createPersistOptions(storage: KeyValueStorage): PersistOptions {
     dehydrateOptions: { shouldDehydrateQuery },
   };
 }
+
+/** Tabs stay mounted, so moving between them would otherwise fetch nothing. */
+export function refetchStaleLists(queryClient: QueryClient): void {
+  for (const queryKey of [
+    queryKeys.loans,
+    queryKeys.applications,
+    queryKeys.appointments,
+  ]) {
+    void queryClient.refetchQueries(
+      { queryKey, type: 'active', stale: true },
+      { cancelRefetch: false }
+    );
+  }
+}

@@ -38,6 +38,8 @@ export interface DraftState {
   draft: Draft | null;
   /** Creates the draft on its first change. */
   updateDraft(changes: Partial<Omit<Draft, 'id'>>): void;
+  /** Replaces or removes the photo of `kind`, and deletes the old file. */
+  setPhoto(kind: DocumentKind, photoId: string | undefined): Promise<void>;
   discardDraft(): Promise<void>;
 }
 
@@ -77,6 +79,14 @@ export function createDraftStore({
         updateDraft(changes) {
           const draft = get().draft ?? { id: uuid.v4(), ...EMPTY_DRAFT };
           set({ draft: { ...draft, ...changes } });
+        },
+        async setPhoto(kind, photoId) {
+          const photoIds = get().draft?.photoIds;
+          get().updateDraft({ photoIds: { ...photoIds, [kind]: photoId } });
+          const oldPhotoId = photoIds?.[kind];
+          if (oldPhotoId) {
+            await draftFiles.deletePhoto(oldPhotoId);
+          }
         },
         async discardDraft() {
           set({ draft: null });

@@ -1,2 +1,3 @@
 export { describeError } from './describeError';
 export { describeRelativeDate, describeTenure } from './describeTerms';
+export { joinDetails, joinSentences } from './joinText';

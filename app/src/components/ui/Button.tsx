@@ -31,6 +31,8 @@ interface ButtonProps {
   isBusy?: boolean;
   /** Disables the button, and is shown above it. */
   disabledReason?: string;
+  /** For a button in a row, where the caller shows the reason across the row. */
+  isDisabled?: boolean;
 }
 
 export function Button({
@@ -42,11 +44,12 @@ export function Button({
   isCompact,
   isBusy = false,
   disabledReason,
+  isDisabled = disabledReason !== undefined,
 }: ButtonProps): JSX.Element {
   const variantColors: ButtonColors = VARIANTS[variant];
   const fill =
-    variantColors.fill && (disabledReason ? 'raised' : variantColors.fill);
-  const labelColor = disabledReason ? 'muted' : variantColors.label;
+    variantColors.fill && (isDisabled ? 'raised' : variantColors.fill);
+  const labelColor = isDisabled ? 'muted' : variantColors.label;
   const isLarge = fill && !isCompact;
 
   return (
@@ -59,7 +62,7 @@ export function Button({
       <Touchable
         aria-label={accessibilityLabel ?? label}
         aria-busy={isBusy}
-        disabled={isBusy || Boolean(disabledReason)}
+        disabled={isBusy || isDisabled}
         onPress={() => onPress()}
         style={[
           styles.button,

@@ -1,16 +1,23 @@
 import type { JSX } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii, sizes, spacing } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
+  /** A small line above the label. */
+  caption?: string;
   isSelected: boolean;
   onSelect: () => void;
 }
 
-export function Chip({ label, isSelected, onSelect }: ChipProps): JSX.Element {
+export function Chip({
+  label,
+  caption,
+  isSelected,
+  onSelect,
+}: ChipProps): JSX.Element {
   return (
     <Touchable
       role="radio"
@@ -18,11 +25,15 @@ export function Chip({ label, isSelected, onSelect }: ChipProps): JSX.Element {
       onPress={onSelect}
       style={[styles.chip, isSelected && styles.selected]}
     >
+      {caption ? (
+        <Text variant="caption" color={isSelected ? 'onFill' : 'muted'}>
+          {caption}
+        </Text>
+      ) : null}
       <Text
-        variant="small"
+        variant={caption ? 'section' : 'small'}
         color={isSelected ? 'onFill' : 'text'}
         isBold
-        isCentered
       >
         {label}
       </Text>
@@ -32,8 +43,11 @@ export function Chip({ label, isSelected, onSelect }: ChipProps): JSX.Element {
 
 const styles = StyleSheet.create({
   chip: {
+    minWidth: sizes.dayChip,
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.card,
     backgroundColor: colors.raised,
   },

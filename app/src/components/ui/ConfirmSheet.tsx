@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonVariant } from './Button';
-import { ErrorNotice } from './ErrorNotice';
+import { ErrorNotice, type ErrorMessages } from './ErrorNotice';
 import { Sheet, type SheetProps } from './Sheet';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -15,6 +15,7 @@ interface ConfirmSheetProps extends SheetProps {
   onConfirm: () => void;
   /** The mutation that `onConfirm` starts. The sheet stays open while it runs. */
   action?: { isPending: boolean; error: Error | null; reset: () => void };
+  errorMessages?: ErrorMessages;
   disabledReason?: string;
 }
 
@@ -25,6 +26,7 @@ export function ConfirmSheet({
   cancelLabel,
   onConfirm,
   action,
+  errorMessages,
   disabledReason,
   children,
   onClose,
@@ -43,7 +45,7 @@ export function ConfirmSheet({
     <Sheet {...sheetProps} onClose={handleClose}>
       {children}
       {message ? <Text color="secondary">{message}</Text> : null}
-      <ErrorNotice error={action?.error} />
+      <ErrorNotice error={action?.error} messages={errorMessages} />
       <Stack gap="sm">
         <Button
           label={confirmLabel}

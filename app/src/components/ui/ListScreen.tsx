@@ -1,5 +1,9 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { JSX, ReactNode } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import { useEffect, useRef, type JSX, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
@@ -7,6 +11,8 @@ import { usePullToRefresh } from './usePullToRefresh';
 
 interface ListScreenProps<Item> extends ScreenFrameProps {
   list: FlashListProps<Item>;
+  /** The list scrolls to its top when this changes. */
+  scrollResetKey?: string;
   /** Scrolls with the list, above its rows. */
   children: ReactNode;
 }
@@ -14,13 +20,20 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
 /** A `Screen` whose rows are virtualized. */
 export function ListScreen<Item>({
   list,
+  scrollResetKey,
   children,
   ...frameProps
 }: ListScreenProps<Item>): JSX.Element {
   const refreshControl = usePullToRefresh();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
+
   return (
     <ScreenFrame {...frameProps}>
       <FlashList
+        ref={listRef}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -16,14 +16,12 @@ export interface ScreenHeaderProps {
   /** A tab's screen has a large title and no back button. */
   isTab?: boolean;
   headerAction?: ReactNode;
-  onBack?: () => void;
 }
 
 export function ScreenHeader({
   title,
   isTab,
   headerAction,
-  onBack,
 }: ScreenHeaderProps): JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -35,7 +33,7 @@ export function ScreenHeader({
           <IconButton
             icon={ChevronLeft}
             label={t('common.back')}
-            onPress={onBack ?? navigation.goBack}
+            onPress={navigation.goBack}
           />
         )}
         <Text

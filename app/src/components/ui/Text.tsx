@@ -18,6 +18,8 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
   isBold?: boolean;
   isCentered?: boolean;
+  /** Strikes through an amount that no longer counts. */
+  isVoid?: boolean;
 }
 
 export function Text({
@@ -25,6 +27,7 @@ export function Text({
   color = 'text',
   isBold,
   isCentered,
+  isVoid,
   style,
   ...props
 }: TextProps): JSX.Element {
@@ -37,6 +40,7 @@ export function Text({
         { color: colors[color] },
         isBold && styles.bold,
         isCentered && styles.centered,
+        isVoid && styles.void,
         style,
       ]}
       {...props}
@@ -50,4 +54,5 @@ const styles = StyleSheet.create({
   text: { fontVariant: ['tabular-nums'] },
   bold: { fontWeight: '600' },
   centered: { textAlign: 'center' },
+  void: { color: colors.muted, textDecorationLine: 'line-through' },
 });

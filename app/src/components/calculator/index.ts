@@ -1,0 +1,7 @@
+export { CalculatorScreen } from './CalculatorScreen';
+export { LoanRequestFields } from './components/LoanRequestFields';
+export {
+  parseLoanRequest,
+  validateLoanRequest,
+  type LoanRequest,
+} from './utils/loanRequest';

@@ -1,0 +1,30 @@
+import { getDefaultRate, parseRate, type BasisPoints } from '@lunas/core';
+import type { ValidationErrors } from 'final-form';
+import { t } from '../../../locales/i18n';
+import type { LoanRequestValues } from '../../../stores/draftStore';
+import { validateLoanRequest } from './loanRequest';
+
+export interface CalculatorValues extends LoanRequestValues {
+  rate: string;
+}
+
+export function toRateText(rate: BasisPoints): string {
+  return String(rate / 100);
+}
+
+export const INITIAL_VALUES: CalculatorValues = {
+  loanType: 'personal',
+  amount: '5,000',
+  tenure: '12',
+  tenureUnit: 'month',
+  rate: toRateText(getDefaultRate('personal')),
+};
+
+export function validateCalculatorValues(
+  values: CalculatorValues
+): ValidationErrors {
+  return {
+    ...validateLoanRequest(values),
+    rate: parseRate(values.rate).error && t('calculator.errors.rate'),
+  };
+}

@@ -1,0 +1,2 @@
+export { CallLenderButton } from './components/CallLenderButton';
+export { LenderCard } from './components/LenderCard';
