@@ -1,0 +1,1 @@
+export { LoanTermsScreen } from './LoanTermsScreen';
