@@ -1,0 +1,56 @@
+import {
+  addCalendarDays,
+  formatDayOfMonth,
+  formatWeekday,
+  type IsoDate,
+} from '@lunas/core';
+import type { JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '../../../theme';
+import { Chip } from '../../ui';
+
+const DAY_COUNT = 14;
+
+interface DayStripProps {
+  today: IsoDate;
+  value: IsoDate;
+  onChange: (date: IsoDate) => void;
+}
+
+/** The next two weeks, one tap each. */
+export function DayStrip({
+  today,
+  value,
+  onChange,
+}: DayStripProps): JSX.Element {
+  const { t } = useTranslation();
+  const dates = Array.from({ length: DAY_COUNT }, (_item, index) =>
+    addCalendarDays(today, index)
+  );
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={t('appointments.nextDays')}
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    >
+      {dates.map((date) => (
+        <Chip
+          key={date}
+          caption={formatWeekday(date)}
+          label={formatDayOfMonth(date)}
+          isSelected={date === value}
+          onSelect={() => onChange(date)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -spacing.edge },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.edge },
+});

@@ -1,0 +1,4 @@
+export { IncomeFields } from './components/IncomeFields';
+export { ProfileForm } from './components/ProfileForm';
+export { ProfileSubmitButton } from './components/ProfileSubmitButton';
+export { ProfileScreen } from './ProfileScreen';
