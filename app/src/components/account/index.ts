@@ -1,0 +1,2 @@
+export { SignOutRow } from './components/SignOutRow';
+export { DeleteAccountScreen } from './DeleteAccountScreen';

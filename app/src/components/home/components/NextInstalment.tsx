@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import Calculator from 'lucide-react-native/icons/calculator';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOfflineReason, useToday, type LoanWithState } from '../../../hooks';
+import { describeRelativeDate } from '../../../utils';
+import { NoLoans, isLoanOpen, listPayableLoans } from '../../loans';
+import {
+  BigAmount,
+  Button,
+  Columns,
+  HeroCard,
+  Text,
+  Touchable,
+} from '../../ui';
+
+interface NextInstalmentProps {
+  loans: LoanWithState[];
+}
+
+export function NextInstalment({ loans }: NextInstalmentProps): JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const offlineReason = useOfflineReason('pay');
+  const openLoans = listPayableLoans(loans).filter(isLoanOpen);
+  // An overdue loan has its own alert, so it is shown here only when there is no other.
+  const loan =
+    openLoans.find(({ state }) => state.status === 'active') ?? openLoans[0];
+
+  if (!loan?.state.nextInstalment) {
+    return <NoLoans scope={loans.length === 0 ? 'none' : 'active'} />;
+  }
+  const date = loan.state.nextInstalment.dueDate;
+  return (
+    <>
+      <Touchable
+        onPress={() => navigation.navigate('LoanDetail', { loanId: loan.id })}
+      >
+        <HeroCard>
+          <Text color="muted">{t('home.nextInstalment')}</Text>
+          <BigAmount amount={loan.state.nextInstalmentAmount} />
+          <Text color="secondary" isCentered>
+            {t('home.nextDue', {
+              loanName: t(`common.loanName.${loan.loanType}`),
+              date,
+              relativeDate: describeRelativeDate(date, today),
+            })}
+          </Text>
+        </HeroCard>
+      </Touchable>
+      {offlineReason ? (
+        <Text variant="small" color="secondary" isCentered>
+          {offlineReason}
+        </Text>
+      ) : null}
+      <Columns>
+        <Button
+          label={t('pay.title')}
+          icon={Wallet}
+          variant="pay"
+          isDisabled={offlineReason !== undefined}
+          onPress={() =>
+            navigation.navigate('PayLoan', {
+              loanId: loan.id,
+              option: 'next_instalment',
+            })
+          }
+        />
+        <Button
+          label={t('calculator.title')}
+          icon={Calculator}
+          variant="secondary"
+          onPress={() => navigation.navigate('Calculator')}
+        />
+      </Columns>
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export { useNotificationPermission } from './hooks/useNotificationPermission';
+export { useReminders } from './hooks/useReminders';
+export { NotificationSettingsScreen } from './NotificationSettingsScreen';
