@@ -5,7 +5,7 @@ import { createWorkerLogger } from '../logger';
 import { unlockAbandonedJobs } from './queue';
 import { createTaskList } from './tasks';
 
-const CONCURRENT_JOBS = 8;
+const CONCURRENT_JOBS = 5;
 const POLL_INTERVAL_MS = 1000;
 const RECOVERY_INTERVAL_MS = 2000;
 

@@ -1,4 +1,4 @@
-import { getTimestamp, type Context } from '../context';
+import type { Context } from '../context';
 import type { TransactionRow } from '../db/schema';
 import { enqueueJob, type JobPayloads } from '../jobs/queue';
 import { changePayment, creditPayment } from '../payments/resolution';
