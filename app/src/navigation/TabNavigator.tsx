@@ -15,8 +15,9 @@ import { HomeScreen } from '../components/home';
 import { LoansScreen } from '../components/loans';
 import { MoreScreen } from '../components/more';
 import { PayScreen } from '../components/pay';
+import { Text } from '../components/ui';
 import { t } from '../locales/i18n';
-import { colors, sizes, typography } from '../theme';
+import { colors, sizes } from '../theme';
 import { SignedInEffects } from './SignedInEffects';
 import type { TabParamList } from './types';
 
@@ -29,8 +30,18 @@ function getTabOptions(
   name: keyof TabParamList,
   Icon: LucideIcon
 ): BottomTabNavigationOptions {
+  const title = t(`common.tabs.${name}`);
   return {
-    title: t(`common.tabs.${name}`),
+    title,
+    tabBarLabel: ({ focused }) => (
+      <Text
+        variant="tabLabel"
+        color={focused ? 'accent' : 'muted'}
+        allowFontScaling={false}
+      >
+        {title}
+      </Text>
+    ),
     tabBarIcon: ({ color }) => <Icon size={sizes.iconLarge} color={color} />,
   };
 }
@@ -44,8 +55,7 @@ export function TabNavigator(): JSX.Element {
           headerShown: false,
           tabBarInactiveTintColor: colors.muted,
           tabBarLabelPosition: 'below-icon',
-          tabBarLabelStyle: typography.tabLabel,
-          tabBarAllowFontScaling: false,
+
           tabBarStyle: { height: sizes.tabBar + insets.bottom },
         }}
       >

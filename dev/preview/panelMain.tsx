@@ -1,0 +1,4 @@
+import { Panel } from '../panel/Panel';
+import { renderRoot } from './renderRoot';
+
+renderRoot(<Panel />);
