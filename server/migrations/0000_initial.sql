@@ -216,4 +216,5 @@ CREATE UNIQUE INDEX "transactions_by_reference" ON "transactions" USING btree ("
 CREATE INDEX "transactions_by_loan" ON "transactions" USING btree ("loan_id","ordinal");--> statement-breakpoint
 CREATE INDEX "transactions_by_user" ON "transactions" USING btree ("user_id","created_at","ordinal");--> statement-breakpoint
 CREATE INDEX "transactions_by_time" ON "transactions" USING btree ("created_at","ordinal");--> statement-breakpoint
+CREATE INDEX "transactions_by_type" ON "transactions" USING btree ("type","created_at","ordinal") WHERE type <> 'payment';--> statement-breakpoint
 CREATE INDEX "transactions_by_status" ON "transactions" USING btree ("status","created_at","ordinal") WHERE status <> 'succeeded';

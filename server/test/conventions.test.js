@@ -90,6 +90,13 @@ test('an unknown route is a JSON 404', async () => {
   });
 });
 
+test('a back-office path in another case is not served', async () => {
+  const { status } = await sendRequest(backend, 'get', '/BackOffice/loans', {
+    token,
+  });
+  expect(status).toBe(404);
+});
+
 test('responses may not be cached', async () => {
   const { headers } = await sendRequest(backend, 'get', '/backoffice/loans', {
     token,

@@ -1,18 +1,25 @@
+import DataLoader from 'dataloader';
 import { timingSafeEqual } from 'node:crypto';
 import type { Context } from '../context';
 import { ApiError } from '../errors';
-import { findAccessTokenOwner, hashToken } from './tokens';
+import { findAccessTokenOwners, hashToken } from './tokens';
 
-export async function authenticateBorrower(
-  context: Context,
-  bearerToken: string | undefined
-): Promise<{ userId: string }> {
-  const userId =
-    bearerToken && (await findAccessTokenOwner(context, bearerToken));
-  if (!userId) {
-    throw new ApiError('unauthorized', 'A valid access token is required');
-  }
-  return { userId };
+export function createBorrowerAuthenticator(
+  context: Context
+): (bearerToken: string | undefined) => Promise<{ userId: string }> {
+  // Requests that arrive together share one query. Nothing is cached, so a
+  // revoked token is refused at once.
+  const owners = new DataLoader(
+    (tokens: readonly string[]) => findAccessTokenOwners(context, tokens),
+    { cache: false, batchScheduleFn: setImmediate }
+  );
+  return async (bearerToken) => {
+    const userId = bearerToken && (await owners.load(bearerToken));
+    if (!userId) {
+      throw new ApiError('unauthorized', 'A valid access token is required');
+    }
+    return { userId };
+  };
 }
 
 export function authenticateBackOffice(

@@ -4,7 +4,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { hash, randomBytes } from 'node:crypto';
 import { getTimestamp, type Context, type TxContext } from '../context';
-import { definePreparedQuery } from '../db/connection';
+import { definePreparedQuery } from '../db/prepared';
 import { tokenPairs, type TokenPairRow } from '../db/schema';
 
 const ACCESS_LIFETIME_MINUTES = 15;
@@ -34,29 +34,31 @@ export async function issueTokens(
   return { accessToken, refreshToken };
 }
 
-const getOwnerQuery = definePreparedQuery((db) =>
+const getOwnersQuery = definePreparedQuery((db) =>
   db
-    .select({ userId: tokenPairs.userId })
+    .select({ accessHash: tokenPairs.accessHash, userId: tokenPairs.userId })
     .from(tokenPairs)
     .where(
       and(
-        eq(tokenPairs.accessHash, sql.placeholder('accessHash')),
+        sql`${tokenPairs.accessHash} = any(${sql.placeholder('accessHashes')})`,
         gt(tokenPairs.issuedAt, sql.placeholder('cutoff'))
       )
     )
-    .prepare('find_access_token_owner')
+    .prepare('find_access_token_owners')
 );
 
-/** Returns a user id, or undefined for an unknown or expired token. */
-export async function findAccessTokenOwner(
+/** Returns each token's user id, or undefined if the token is unknown or expired. */
+export async function findAccessTokenOwners(
   { db, clock }: Context,
-  accessToken: string
-): Promise<string | undefined> {
-  const [pair] = await getOwnerQuery(db).execute({
-    accessHash: hashToken(accessToken),
+  accessTokens: readonly string[]
+): Promise<(string | undefined)[]> {
+  const accessHashes = accessTokens.map(hashToken);
+  const pairs = await getOwnersQuery(db).execute({
+    accessHashes,
     cutoff: subMinutes(clock(), ACCESS_LIFETIME_MINUTES).toISOString(),
   });
-  return pair?.userId;
+  const owners = new Map(pairs.map((pair) => [pair.accessHash, pair.userId]));
+  return accessHashes.map((accessHash) => owners.get(accessHash));
 }
 
 /** Returns undefined for an unknown or expired token. */

@@ -2,6 +2,7 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { userInfo } from 'node:os';
 import { Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
+import { memoizeByObject } from './memoize';
 import * as schema from './schema';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -37,25 +38,7 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
   return pool;
 }
 
-function memoizeByObject<Key extends object, Value>(
-  createValue: (key: Key) => Value
-): (key: Key) => Value {
-  const values = new WeakMap<Key, Value>();
-  return (key) => {
-    const value = values.get(key) ?? createValue(key);
-    values.set(key, value);
-    return value;
-  };
-}
-
 export const getDatabase = memoizeByObject(
   (client: Pool | PoolClient): Database =>
     drizzle({ client, schema, casing: 'snake_case' })
 );
-
-/** Builds a prepared query once for each `Database`, instead of once a request. */
-export function definePreparedQuery<Query>(
-  prepareQuery: (db: Database) => Query
-): (db: Database) => Query {
-  return memoizeByObject(prepareQuery);
-}

@@ -5,7 +5,7 @@ import { pinoHttp } from 'pino-http';
 import { isAuditedRoute } from '../audit/audit';
 import {
   authenticateBackOffice,
-  authenticateBorrower,
+  createBorrowerAuthenticator,
 } from '../auth/authenticate';
 import type { Context } from '../context';
 import { ApiError } from '../errors';
@@ -22,6 +22,8 @@ import { registerRoutes } from './registerRoutes';
 export function createApp(context: Context, settings: Settings): Express {
   const app = express();
   app.set('trust proxy', settings.TRUST_PROXY);
+  // Otherwise /BackOffice would pass a proxy rule that blocks /backoffice.
+  app.enable('case sensitive routing');
   app.disable('etag');
   app.disable('x-powered-by');
 
@@ -45,7 +47,7 @@ export function createApp(context: Context, settings: Settings): Express {
   registerRoutes(app, context, {
     routes: borrowerRoutes,
     handlers: borrowerHandlers,
-    authenticate: (token) => authenticateBorrower(context, token),
+    authenticate: createBorrowerAuthenticator(context),
   });
   registerRoutes(app, context, {
     routes: publicRoutes,

@@ -1,7 +1,7 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Context, TxContext } from '../context';
-import { definePreparedQuery } from '../db/connection';
+import { createPlaceholders, definePreparedQuery } from '../db/prepared';
 import { getSingleRow } from '../db/rows';
 import { idempotencyKeys } from '../db/schema';
 import { runInTransaction } from '../db/transaction';
@@ -18,12 +18,7 @@ interface IdempotentOperation<Resource> {
 const getClaimQuery = definePreparedQuery((db) =>
   db
     .insert(idempotencyKeys)
-    .values({
-      callerId: sql.placeholder('callerId'),
-      key: sql.placeholder('key'),
-      requestHmac: sql.placeholder('requestHmac'),
-      resourceId: sql.placeholder('resourceId'),
-    })
+    .values(createPlaceholders(idempotencyKeys))
     .onConflictDoNothing()
     .prepare('claim_idempotency_key')
 );

@@ -1,7 +1,7 @@
 import type { Page } from '@lunas/core';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { getToday, type Context, type TxContext } from '../context';
-import { definePreparedQuery } from '../db/connection';
+import { definePreparedQuery } from '../db/prepared';
 import type { RowSelector } from '../db/ownership';
 import { fetchPage, mapPage, type PageQuery } from '../db/pagination';
 import { loans, transactions } from '../db/schema';

@@ -1,7 +1,9 @@
 import type { FailureKind } from '@lunas/core';
 import { eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import type { Context, TxContext } from '../context';
 import { matchSelector, type RowSelector } from '../db/ownership';
+import { createPlaceholders, definePreparedQuery } from '../db/prepared';
 import { getSingleRow } from '../db/rows';
 import { transactions, type LoanRow, type TransactionRow } from '../db/schema';
 import { assertFound } from '../errors';
@@ -26,22 +28,35 @@ export async function loadTransaction(
   return transaction;
 }
 
+const getInsertQuery = definePreparedQuery((db) =>
+  db
+    .insert(transactions)
+    .values(createPlaceholders(transactions))
+    .returning()
+    .prepare('insert_transaction')
+);
+
 export async function insertTransaction(
   tx: TxContext,
   loan: LoanRow,
-  values: NewTransaction
+  { id = randomUUID(), ...values }: NewTransaction
 ): Promise<TransactionRow> {
-  return getSingleRow(
-    await tx.db
-      .insert(transactions)
-      .values({
-        ...values,
-        loanId: loan.id,
-        userId: loan.userId,
-        reference: generateReference(),
-      })
-      .returning()
-  );
+  const row: Omit<TransactionRow, 'ordinal'> = {
+    id,
+    loanId: loan.id,
+    userId: loan.userId,
+    reference: generateReference(),
+    paidAt: null,
+    option: null,
+    requestedAmount: null,
+    payBy: null,
+    feeKind: null,
+    instalmentSeq: null,
+    failureKind: null,
+    reason: null,
+    ...values,
+  };
+  return getSingleRow(await getInsertQuery(tx.db).execute(row));
 }
 
 export async function updateTransaction(

@@ -8,7 +8,8 @@ function normalizeTimestamp(value: string): Timestamp {
 /** Has no SQL default anywhere: every time comes from the handed-in clock. */
 export const instant = customType<{ data: Timestamp; driverData: string }>({
   dataType: () => 'timestamp with time zone',
-  toDriver: normalizeTimestamp,
+  // A prepared query also passes null through `toDriver`.
+  toDriver: (value) => value && normalizeTimestamp(value),
   fromDriver: normalizeTimestamp,
 });
 

@@ -124,6 +124,9 @@ export const transactions = pgTable(
       table.ordinal
     ),
     index('transactions_by_time').on(table.createdAt, table.ordinal),
+    index('transactions_by_type')
+      .on(table.type, table.createdAt, table.ordinal)
+      .where(sql`type <> 'payment'`),
     index('transactions_by_status')
       .on(table.status, table.createdAt, table.ordinal)
       .where(sql`status <> 'succeeded'`),
