@@ -6,8 +6,9 @@ import {
 } from '@lunas/core';
 import type { Api } from '../Api';
 import type { TokenStore } from '../Services';
+import { addSessionInterceptors } from './interceptors';
 import { createSession } from './session';
-import { createTransport } from './transport';
+import { createClient, createTransport } from './transport';
 
 interface HttpApiOptions {
   baseUrl: string;
@@ -28,9 +29,11 @@ async function fetchAllPages<Item>(
 }
 
 export function createHttpApi({ baseUrl, tokenStore }: HttpApiOptions): Api {
-  const sendRequest = createTransport(baseUrl);
+  const sendRequest = createTransport(createClient(baseUrl));
   const session = createSession(sendRequest, tokenStore);
-  const { sendAuthorized } = session;
+  const authorizedClient = createClient(baseUrl);
+  addSessionInterceptors(authorizedClient, session);
+  const sendAuthorized = createTransport(authorizedClient);
 
   return {
     getLender: () => sendRequest(publicRoutes.getLender),

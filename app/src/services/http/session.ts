@@ -3,11 +3,20 @@ import { ApiError, hasErrorCode } from '../ApiError';
 import type { TokenStore } from '../Services';
 import type { SendRequest } from './transport';
 
+/** What a request was sent with. */
+export interface Credentials {
+  accessToken: string;
+  /** Changes on sign-in and sign-out, so that a late reply cannot affect a later session. */
+  generation: number;
+}
+
 export interface Session {
   startSession(tokens: Tokens): Promise<void>;
   endSession(): Promise<void>;
-  /** Adds the access token. A 401 causes one refresh, and then expiry. */
-  sendAuthorized: SendRequest;
+  getCredentials(): Promise<Credentials>;
+  /** Requests that were refused with the same credentials share one refresh. */
+  refreshCredentials(refused: Credentials): Promise<void>;
+  expireSession(generation: number): Promise<void>;
   subscribeToExpiry(listener: () => void): () => void;
 }
 
@@ -16,76 +25,59 @@ export function createSession(
   tokenStore: TokenStore
 ): Session {
   const expiryListeners = new Set<() => void>();
-  let cachedTokens: Tokens | null | undefined;
-  let pendingRefresh: Promise<void> | undefined;
-  // Changes on sign-in and sign-out, so that a late reply cannot affect a later session.
   let generation = 0;
+  let cachedTokens: Promise<Tokens | null> | undefined;
+  let pendingRefresh: Promise<void> | undefined;
 
-  async function loadTokens(): Promise<Tokens | null> {
-    if (cachedTokens === undefined) {
-      cachedTokens = await tokenStore.readTokens();
-    }
+  function loadTokens(): Promise<Tokens | null> {
+    cachedTokens ??= tokenStore.readTokens().catch((error) => {
+      cachedTokens = undefined;
+      throw error;
+    });
     return cachedTokens;
   }
 
-  async function requireTokens(requestGeneration: number): Promise<Tokens> {
-    const tokens = await loadTokens();
-    if (!tokens || requestGeneration !== generation) {
-      throw new ApiError('unauthorized');
-    }
-    return tokens;
-  }
-
   async function saveTokens(tokens: Tokens): Promise<void> {
-    cachedTokens = tokens;
+    cachedTokens = Promise.resolve(tokens);
     await tokenStore.writeTokens(tokens);
   }
 
   async function deleteTokens(): Promise<void> {
     generation += 1;
-    cachedTokens = null;
+    cachedTokens = Promise.resolve(null);
     await tokenStore.deleteTokens();
+  }
+
+  async function expireSession(expiredGeneration: number): Promise<void> {
+    if (expiredGeneration === generation) {
+      await deleteTokens();
+      expiryListeners.forEach((listener) => listener());
+    }
   }
 
   async function rotateTokens({ refreshToken }: Tokens): Promise<void> {
     const requestGeneration = generation;
-    const tokens = await sendRequest(publicRoutes.refreshTokens, {
-      body: { refreshToken },
-    });
-    if (requestGeneration === generation) {
-      await saveTokens(tokens);
-    }
-  }
-
-  /** Requests that were refused with the same tokens share one refresh. */
-  async function refreshOnce(refusedTokens: Tokens): Promise<void> {
-    if (refusedTokens === cachedTokens) {
-      pendingRefresh ??= rotateTokens(refusedTokens).finally(() => {
-        pendingRefresh = undefined;
-      });
-      await pendingRefresh;
-    }
-  }
-
-  const sendWithRefresh: SendRequest = async (route, request) => {
-    const requestGeneration = generation;
-    const tokens = await requireTokens(requestGeneration);
     try {
-      return await sendRequest(route, {
-        ...request,
-        accessToken: tokens.accessToken,
+      const tokens = await sendRequest(publicRoutes.refreshTokens, {
+        body: { refreshToken },
       });
-    } catch (error) {
-      if (!hasErrorCode(error, 'unauthorized')) {
-        throw error;
+      if (requestGeneration === generation) {
+        await saveTokens(tokens);
       }
+    } catch (error) {
+      // Only the server's refusal ends the session, never a lack of network.
+      if (hasErrorCode(error, 'unauthorized')) {
+        await expireSession(requestGeneration);
+      }
+      throw error;
+    } finally {
+      pendingRefresh = undefined;
     }
-    await refreshOnce(tokens);
-    const { accessToken } = await requireTokens(requestGeneration);
-    return sendRequest(route, { ...request, accessToken });
-  };
+  }
 
   return {
+    expireSession,
+
     async startSession(tokens) {
       generation += 1;
       await saveTokens(tokens);
@@ -102,19 +94,24 @@ export function createSession(
       }
     },
 
-    async sendAuthorized(route, request) {
+    async getCredentials() {
       const requestGeneration = generation;
-      try {
-        return await sendWithRefresh(route, request);
-      } catch (error) {
-        if (
-          hasErrorCode(error, 'unauthorized') &&
-          requestGeneration === generation
-        ) {
-          await deleteTokens();
-          expiryListeners.forEach((listener) => listener());
-        }
-        throw error;
+      const tokens = await loadTokens();
+      if (!tokens) {
+        await expireSession(requestGeneration);
+        throw new ApiError('unauthorized');
+      }
+      return { accessToken: tokens.accessToken, generation: requestGeneration };
+    },
+
+    async refreshCredentials(refused) {
+      const tokens = await loadTokens();
+      if (tokens?.accessToken === refused.accessToken) {
+        pendingRefresh ??= rotateTokens(tokens);
+        await pendingRefresh;
+      }
+      if (refused.generation !== generation) {
+        throw new ApiError('unauthorized');
       }
     },
 

@@ -6,7 +6,7 @@ import {
   type RouteQuery,
   type RouteResponse,
 } from '@lunas/core';
-import axios, { type AxiosRequestConfig } from 'axios';
+import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import { ApiError } from '../ApiError';
 import { toApiError } from './toApiError';
 
@@ -14,13 +14,12 @@ const REQUEST_TIMEOUT_MS = 15_000;
 // A 1.5 MB photo takes 40 s at 300 kbit/s.
 const UPLOAD_TIMEOUT_MS = 180_000;
 
-export interface RouteRequest<R extends Route> {
+interface RouteRequest<R extends Route> {
   params?: RouteParams<R>;
   query?: Partial<RouteQuery<R>>;
   body?: RouteBody<R>;
   upload?: { form: FormData; onProgress: (fraction: number) => void };
   idempotencyKey?: string;
-  accessToken?: string;
 }
 
 /** Sends one request, encoded and decoded by the route's schemas. */
@@ -33,14 +32,13 @@ function buildConfig<R extends Route>(
   route: R,
   request: RouteRequest<R>
 ): AxiosRequestConfig {
-  const { params, query, body, upload, idempotencyKey, accessToken } = request;
+  const { params, query, body, upload, idempotencyKey } = request;
   const config: AxiosRequestConfig = {
     method: route.method,
     url: buildRoutePath(route, params),
     params: query,
     data: body && route.body?.encode(body),
     headers: {
-      'Authorization': accessToken && `Bearer ${accessToken}`,
       'Idempotency-Key': idempotencyKey,
     },
     responseType: typeof route.response === 'string' ? 'arraybuffer' : 'json',
@@ -69,13 +67,15 @@ function decodeResponse(route: Route, data: unknown): unknown {
   return result.data;
 }
 
-export function createTransport(baseUrl: string): SendRequest {
-  const client = axios.create({
+export function createClient(baseUrl: string): AxiosInstance {
+  return axios.create({
     baseURL: baseUrl,
     timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
   });
+}
 
+export function createTransport(client: AxiosInstance): SendRequest {
   return async <R extends Route>(route: R, request: RouteRequest<R> = {}) => {
     try {
       const response = await client.request(buildConfig(route, request));
