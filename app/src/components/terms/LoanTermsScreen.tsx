@@ -1,4 +1,5 @@
 import {
+  DEFAULT_EARLY_FEE_FREE_DAYS,
   LOAN_TYPES,
   MAX_LATE_FEE,
   MAX_LOAN_AMOUNT,
@@ -7,14 +8,14 @@ import {
   estimateLoan,
   formatMoney,
   getDefaultRate,
-  type ScheduleTerms,
+  type LoanTerms,
 } from '@lunas/core';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/types';
 import { describeTenure } from '../../utils';
-import { CostRows } from '../schedule';
+import { CostRows, PricingRows } from '../schedule';
 import {
   Button,
   Card,
@@ -28,11 +29,15 @@ import {
 } from '../ui';
 import { LoanTypeRow } from './components/LoanTypeRow';
 
-const EXAMPLE_TERMS: ScheduleTerms = {
+const EXAMPLE_TERMS: Omit<LoanTerms, 'startDate'> = {
+  loanType: 'personal',
   principal: 10_000_00,
   annualRate: getDefaultRate('personal'),
   tenure: 24,
   tenureUnit: 'month',
+  lateFee: MAX_LATE_FEE,
+  earlyFeePct: 0,
+  earlyFeeFreeDays: DEFAULT_EARLY_FEE_FREE_DAYS,
 };
 
 const RULES = ['interest', 'order', 'late', 'early', 'ceiling'] as const;
@@ -67,11 +72,7 @@ export function LoanTermsScreen({
               tenure: describeTenure(EXAMPLE_TERMS),
             })}
           />
-          <FigureRow
-            label={t('schedule.rate')}
-            value={t('common.yearlyRate', { rate: EXAMPLE_TERMS.annualRate })}
-          />
-          <FigureRow label={t('common.fees')} value={t('common.none')} />
+          <PricingRows terms={EXAMPLE_TERMS} />
           <CostRows estimate={estimateLoan(EXAMPLE_TERMS)} />
         </Card>
         <Button
@@ -86,7 +87,10 @@ export function LoanTermsScreen({
             <Paragraph
               key={rule}
               title={t(`terms.rule.${rule}.title`)}
-              text={t(`terms.rule.${rule}.text`, { maxLateFee: MAX_LATE_FEE })}
+              text={t(`terms.rule.${rule}.text`, {
+                maxLateFee: MAX_LATE_FEE,
+                freeDays: DEFAULT_EARLY_FEE_FREE_DAYS,
+              })}
             />
           ))}
         </Card>

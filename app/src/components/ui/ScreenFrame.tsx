@@ -1,7 +1,7 @@
 import type { JSX, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, spacing } from '../../theme';
+import { colors, sizes, spacing } from '../../theme';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -39,5 +39,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.edge,
     paddingVertical: spacing.md,
+    borderTopWidth: sizes.border,
+    borderTopColor: colors.card,
   },
 });

@@ -13,7 +13,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
+    gap: spacing.sm,
   },
 });

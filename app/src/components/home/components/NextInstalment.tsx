@@ -39,7 +39,11 @@ export function NextInstalment({ loans }: NextInstalmentProps): JSX.Element {
         onPress={() => navigation.navigate('LoanDetail', { loanId: loan.id })}
       >
         <HeroCard>
-          <Text color="muted">{t('home.nextInstalment')}</Text>
+          <Text color="muted">
+            {loan.state.status === 'overdue'
+              ? t('home.oldestUnpaid')
+              : t('home.nextInstalment')}
+          </Text>
           <BigAmount amount={loan.state.nextInstalmentAmount} />
           <Text color="secondary" isCentered>
             {t('home.nextDue', {

@@ -60,7 +60,6 @@ export function SettlementQuote({ loan }: SettlementQuoteProps): JSX.Element {
             count:
               state.instalments.length -
               countInstalmentsWithStatus(state, 'paid'),
-            date: state.instalments.at(-1)?.dueDate,
           })}
           trailing={<Text isBold>{formatMoney(state.remainingTotal)}</Text>}
         />

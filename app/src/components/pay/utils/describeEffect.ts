@@ -1,6 +1,5 @@
 import type { LoanState, PaymentPreview } from '@lunas/core';
 import { t } from '../../../locales/i18n';
-import { joinSentences } from '../../../utils';
 
 /** Says what is due next once a payment is made; nothing when it settles the loan. */
 export function describeNextDue({
@@ -23,20 +22,13 @@ export function describeNextDue({
     : t('pay.effect.next', values);
 }
 
-export function describeEffect({
+export function describeSaving({
   stateAfter,
   monthsSaved,
-  interestSaved,
-}: PaymentPreview): string {
-  const amount = interestSaved;
-  if (stateAfter.status === 'settled') {
-    return amount > 0
-      ? t('pay.effect.settlesAndSaves', { amount })
-      : t('pay.effect.settles');
+  interestSaved: amount,
+}: PaymentPreview): string | undefined {
+  if (monthsSaved > 0 && !stateAfter.endedOn) {
+    return t('pay.effect.sooner', { count: monthsSaved, amount });
   }
-  const saving =
-    monthsSaved > 0
-      ? t('pay.effect.sooner', { count: monthsSaved, amount })
-      : amount > 0 && t('pay.effect.saves', { amount });
-  return joinSentences(saving, describeNextDue(stateAfter));
+  return amount > 0 ? t('pay.effect.saves', { amount }) : undefined;
 }

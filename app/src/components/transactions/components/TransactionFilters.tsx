@@ -1,20 +1,12 @@
-import { formatMoney } from '@lunas/core';
+import { TRANSACTION_TYPES } from '@lunas/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useLoan, useLoans } from '../../../hooks';
 import type { TransactionFilter } from '../../../services/Api';
-import { joinDetails } from '../../../utils';
 import { LoanPickerSheet } from '../../loans';
-import { PickerField, RadioRow, SegmentedControl, useSheet } from '../../ui';
-
-const TYPE_OPTIONS = [
-  'all',
-  'payment',
-  'fee',
-  'disbursement',
-  'refund',
-] as const;
+import { Columns, PickerField, RadioRow, Sheet, useSheet } from '../../ui';
 
 interface TransactionFiltersProps {
   filter: TransactionFilter;
@@ -29,50 +21,58 @@ export function TransactionFilters({
   const loans = useLoans().data ?? [];
   const loan = useLoan(filter.loanId);
   const loanSheet = useSheet();
+  const typeSheet = useSheet();
 
-  function selectLoan(loanId?: string): void {
+  function changeFilter(changes: TransactionFilter): void {
     loanSheet.close();
-    onChange({ ...filter, loanId });
+    typeSheet.close();
+    onChange({ ...filter, ...changes });
   }
 
   return (
     <>
-      {loans.length > 1 && (
+      <Columns>
         <PickerField
           label={t('transactions.loan')}
           text={
             loan
-              ? joinDetails(
-                  t(`common.loanName.${loan.loanType}`),
-                  formatMoney(loan.principal)
-                )
+              ? t(`common.loanType.${loan.loanType}`)
               : t('transactions.allLoans')
           }
           icon={ChevronDown}
           onPress={loanSheet.open}
         />
-      )}
-      <SegmentedControl
-        label={t('transactions.typeFilter')}
-        options={TYPE_OPTIONS}
-        getOptionLabel={(option) => t(`transactions.filter.${option}`)}
-        value={filter.type ?? 'all'}
-        onChange={(option) =>
-          onChange({ ...filter, type: option === 'all' ? undefined : option })
-        }
-      />
+        <PickerField
+          label={t('transactions.typeFilter')}
+          text={t(`transactions.filter.${filter.type ?? 'all'}`)}
+          icon={ChevronDown}
+          onPress={typeSheet.open}
+        />
+      </Columns>
       <LoanPickerSheet
         {...loanSheet.props}
         loans={loans}
         selectedLoanId={filter.loanId}
-        onSelect={selectLoan}
+        onSelect={(loanId) => changeFilter({ loanId })}
       >
         <RadioRow
           title={t('transactions.allLoans')}
           isSelected={!loan}
-          onSelect={() => selectLoan()}
+          onSelect={() => changeFilter({ loanId: undefined })}
         />
       </LoanPickerSheet>
+      <Sheet {...typeSheet.props} title={t('transactions.chooseType')}>
+        <View role="radiogroup" aria-label={t('transactions.chooseType')}>
+          {[undefined, ...TRANSACTION_TYPES].map((type) => (
+            <RadioRow
+              key={type ?? 'all'}
+              title={t(`transactions.filter.${type ?? 'all'}`)}
+              isSelected={type === filter.type}
+              onSelect={() => changeFilter({ type })}
+            />
+          ))}
+        </View>
+      </Sheet>
     </>
   );
 }
