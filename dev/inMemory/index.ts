@@ -1,0 +1,2 @@
+export { buildSampleLoans } from '../sampleData/sampleLoans';
+export { InMemoryApi } from './InMemoryApi';
