@@ -68,11 +68,17 @@ export async function startBackOffice(backend: Backend): Promise<BackOffice> {
     POLL_INTERVAL_MS
   );
 
+  // Seeding signs in too, and its codes are used up.
+  const seedMessages = new Set(backend.inbox.listMessages());
+
   const app = express().use(express.json());
   app.get('/panel-api/state', (_request, response) => {
     response.json({
       paymentMode,
-      messages: backend.inbox.listMessages().slice(0, LISTED_MESSAGE_COUNT),
+      messages: backend.inbox
+        .listMessages()
+        .filter((message) => !seedMessages.has(message))
+        .slice(0, LISTED_MESSAGE_COUNT),
     } satisfies PanelState);
   });
   app.post('/panel-api/payment-mode', (request, response) => {

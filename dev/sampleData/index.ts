@@ -1,4 +1,9 @@
 export { claimDatabase } from './claimDatabase';
 export { SAMPLE_PROFILE } from './sampleProfile';
-export { seedSampleData, submitSampleApplication } from './seed';
-export { ARREARS_EMAIL, ESTABLISHED_EMAIL, TEST_LOGINS } from './testLogins';
+export {
+  seedArrearsBorrower,
+  seedEstablishedBorrower,
+  seedSampleData,
+  submitSampleApplication,
+} from './seed';
+export { TEST_LOGINS } from './testLogins';

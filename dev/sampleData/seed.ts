@@ -73,29 +73,49 @@ async function bookVisit(borrower: RouteClient, today: IsoDate): Promise<void> {
   }
 }
 
-/** Fills a database that has no loans, through the real API, relative to `now`. */
-export async function seedSampleData(
+async function registerBorrower(
   backend: Backend,
-  now = new Date()
+  email: string
+): Promise<RouteClient> {
+  const { client } = await backend.signIn(email);
+  await client.call(borrowerRoutes.saveProfile, { body: SAMPLE_PROFILE });
+  return client;
+}
+
+export async function seedEstablishedBorrower(
+  backend: Backend,
+  email: string,
+  today: IsoDate
 ): Promise<void> {
+  const borrower = await registerBorrower(backend, email);
+  const { settled, healthy, capped, overdue, recent } = buildSampleLoans(today);
+  for (const loan of [settled, healthy, capped, overdue, recent]) {
+    await createLoan(backend, email, loan);
+  }
+  await backend.backOffice.call(backOfficeRoutes.makeOffer, {
+    params: { id: await submitSampleApplication(borrower) },
+    body: { ...REQUESTED_TERMS, annualRate: 48_00, lateFee: 60_00 },
+  });
+  await bookVisit(borrower, today);
+}
+
+export async function seedArrearsBorrower(
+  backend: Backend,
+  email: string,
+  today: IsoDate
+): Promise<void> {
+  await registerBorrower(backend, email);
+  await createLoan(backend, email, buildSampleLoans(today).large);
+}
+
+/** Fills a database that has no loans, through the real API, relative to today. */
+export async function seedSampleData(backend: Backend): Promise<void> {
   const { items } = await backend.backOffice.call(backOfficeRoutes.listLoans, {
     query: { limit: 1 },
   });
-  if (items.length > 0) {
-    return;
+  if (items.length === 0) {
+    const today = toSingaporeDate(new Date());
+    await seedArrearsBorrower(backend, ARREARS_EMAIL, today);
+    await seedEstablishedBorrower(backend, ESTABLISHED_EMAIL, today);
   }
-  const today = toSingaporeDate(now);
-  const { large, ...establishedLoans } = buildSampleLoans(today);
-  await createLoan(backend, ARREARS_EMAIL, large);
-  for (const loan of Object.values(establishedLoans)) {
-    await createLoan(backend, ESTABLISHED_EMAIL, loan);
-  }
-
-  const { client } = await backend.signIn(ESTABLISHED_EMAIL);
-  await client.call(borrowerRoutes.saveProfile, { body: SAMPLE_PROFILE });
-  await backend.backOffice.call(backOfficeRoutes.makeOffer, {
-    params: { id: await submitSampleApplication(client) },
-    body: { ...REQUESTED_TERMS, annualRate: 48_00, lateFee: 60_00 },
-  });
-  await bookVisit(client, today);
 }
