@@ -6,6 +6,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { AppRegistry, NativeModules } from 'react-native';
 import Config from 'react-native-config';
 
@@ -13,6 +14,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default
 );
+
+const CACHE_WRITE_THROTTLE_MS = 1_000;
 
 const { RNKeychainManager, RNSentry } = NativeModules;
 const sendHttpRequest = jest.fn(async () => {
@@ -36,6 +39,9 @@ beforeAll(() => {
   // Keeps Sentry from sending this file's errors to Metro for symbolication.
   return close();
 });
+
+// The query cache's throttled write would otherwise outlive the test.
+afterAll(() => sleep(CACHE_WRITE_THROTTLE_MS));
 
 function findSignInButton() {
   return screen.findByRole('button', { name: 'Send me a code' });
