@@ -1,4 +1,4 @@
-import { backOfficeRoutes } from '@lunas/core';
+import { backOfficeRoutes, borrowerRoutes } from '@lunas/core';
 import { describe, expect, test } from 'vitest';
 import { setUpBackend } from './support/backend';
 import { getOutcome, repeatCall } from './support/http';
@@ -33,6 +33,12 @@ describe('without the nightly run', () => {
       status: 'overdue',
       fees: [{ amount: 60_00 }],
     });
+  });
+
+  test('the list of loans has the fee', async () => {
+    const loan = await openLoan(backend, '2027-02-16');
+    const { items } = await loan.borrower.call(borrowerRoutes.listLoans);
+    expect(items).toMatchObject([{ fees: [{ amount: 60_00 }] }]);
   });
 
   test('transactions list each fee on the day it was charged', async () => {
@@ -106,16 +112,20 @@ describe('when the history changes', () => {
     ]);
   });
 
-  test('a server whose clock is behind at midnight cancels no fee', async () => {
-    const loan = await openLoan(backend, '2027-02-16');
-    await loan.fetchLoan();
-    backend.setClock('2027-02-15', '23:59:59');
-    await loan.recordCash(10_00);
-    backend.setClock('2027-02-16');
-    expect((await loan.fetchLoan()).fees).toMatchObject([
-      { status: 'succeeded' },
-    ]);
-  });
+  test.each([
+    [10_00, 'succeeded'],
+    [INSTALMENT, 'failed'],
+  ])(
+    '%i cents taken by a server still before midnight leave the fee %s',
+    async (amount, status) => {
+      const loan = await openLoan(backend, '2027-02-16');
+      await loan.fetchLoan();
+      backend.setClock('2027-02-15', '23:59:59');
+      await loan.recordCash(amount);
+      backend.setClock('2027-02-16');
+      expect((await loan.fetchLoan()).fees).toMatchObject([{ status }]);
+    }
+  );
 
   test('settling after the free period lists the early fee', async () => {
     const loan = await openLoan(backend, '2027-04-20');

@@ -4,8 +4,8 @@ import type { Loan, LoanRecord } from './loans';
 /** Joins what is stored about a loan with the figures computed for one day. */
 export function buildLoanResponse(record: LoanRecord, state: LoanState): Loan {
   const { quote } = state;
-  return {
-    ...record,
+  // On Node 20, adding properties after a spread allocates hidden classes on every call.
+  return Object.assign({}, record, {
     status: state.status,
     outstandingPrincipal: quote.outstandingPrincipal,
     instalments: state.instalments.map((instalment) => ({
@@ -29,5 +29,5 @@ export function buildLoanResponse(record: LoanRecord, state: LoanState): Loan {
     nextInstalmentAmount: state.nextInstalmentAmount,
     overdueTotal: state.overdueTotal,
     refundDue: state.refundDue,
-  };
+  });
 }

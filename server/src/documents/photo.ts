@@ -30,24 +30,20 @@ function hasAllowedSignature(upload: Buffer): boolean {
   );
 }
 
-async function encodeJpeg(upload: Buffer, quality: number): Promise<Buffer> {
-  try {
-    // The default `failOn` also rejects the harmless warnings of some cameras' files.
-    return await sharp(upload, {
-      limitInputPixels: MAX_MEGAPIXELS * 1_000_000,
-      failOn: 'error',
+function encodeJpeg(upload: Buffer, quality: number): Promise<Buffer> {
+  const image = sharp(upload, {
+    limitInputPixels: MAX_MEGAPIXELS * 1_000_000,
+    // The default also rejects the harmless warnings of some cameras' files.
+    failOn: 'error',
+  })
+    .autoOrient()
+    .resize(MAX_STORED_EDGE_PIXELS, MAX_STORED_EDGE_PIXELS, {
+      fit: 'inside',
+      withoutEnlargement: true,
     })
-      .autoOrient()
-      .resize(MAX_STORED_EDGE_PIXELS, MAX_STORED_EDGE_PIXELS, {
-        fit: 'inside',
-        withoutEnlargement: true,
-      })
-      .flatten({ background: 'white' })
-      .jpeg({ quality })
-      .toBuffer();
-  } catch {
-    throw createInvalidPhotoError();
-  }
+    .flatten({ background: 'white' });
+  // Optimized coding would hold the whole image in memory.
+  return image.jpeg({ quality, optimiseCoding: false }).toBuffer();
 }
 
 /** Returns an upright JPEG of at most `MAX_PHOTO_BYTES`, without metadata. */
@@ -56,7 +52,9 @@ export async function normalizePhoto(upload: Buffer): Promise<Buffer> {
     throw createInvalidPhotoError();
   }
   for (const quality of JPEG_QUALITIES) {
-    const jpeg = await encodeJpeg(upload, quality);
+    const jpeg = await encodeJpeg(upload, quality).catch(() => {
+      throw createInvalidPhotoError();
+    });
     if (jpeg.length <= MAX_PHOTO_BYTES) {
       return jpeg;
     }

@@ -57,10 +57,10 @@ export function computeLoanAccount(
 ): LoanAccount {
   const history = buildHistory(loan);
   return {
-    ...loan,
     accountNumber: `LN-${String(loan.ordinal).padStart(7, '0')}`,
     history,
     state: computeLoanState(loan, history, asOf),
+    ...loan,
   };
 }
 

@@ -1,9 +1,9 @@
 import type { Page } from '@lunas/core';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { getToday, type Context, type TxContext } from '../context';
-import { definePreparedQuery } from '../db/prepared';
 import type { RowSelector } from '../db/ownership';
 import { fetchPage, mapPage, type PageQuery } from '../db/pagination';
+import { definePreparedQuery } from '../db/prepared';
 import { loans, transactions } from '../db/schema';
 import { assertFound } from '../errors';
 import { computeLoanAccount, type LoanAccount } from './account';

@@ -30,9 +30,7 @@ async function writeFees(tx: TxContext, loan: LoanAccount): Promise<void> {
   const rows = listActiveFees(loan);
 
   for (const row of rows) {
-    // Around midnight, another server's clock may already be on the next day.
-    const isFromLaterDay = toSingaporeDate(row.createdAt) > loan.state.asOf;
-    if (!isFromLaterDay && !expectedFees.some((fee) => isSameFee(row, fee))) {
+    if (!expectedFees.some((fee) => isSameFee(row, fee))) {
       await failTransaction(tx, row, 'superseded', SUPERSEDED_FEE_REASON);
     }
   }
@@ -65,6 +63,13 @@ function findStaleDate({
     : null;
 }
 
+/** Around midnight, another server's clock may already be on the next day. */
+function hasFutureTransaction({ transactions, state }: LoanAccount): boolean {
+  return transactions.some(
+    ({ paidAt, createdAt }) => toSingaporeDate(paidAt ?? createdAt) > state.asOf
+  );
+}
+
 /**
  * Writes all that follows from a loan's recorded facts: its fee transactions
  * and its derived columns. The caller must hold the lock on the loan's row.
@@ -75,6 +80,12 @@ export async function reconcileLoan(
 ): Promise<LoanAccount> {
   const loan = await selectLoan(tx, { id });
   const { state } = loan;
+  if (hasFutureTransaction(loan)) {
+    const staleOn = addCalendarDays(state.asOf, 1);
+    await tx.db.update(loans).set({ staleOn }).where(eq(loans.id, id));
+    return loan;
+  }
+
   await writeFees(tx, loan);
   await tx.db
     .update(loans)

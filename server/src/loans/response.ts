@@ -15,7 +15,7 @@ export function toLoanResponse(context: Context, loan: LoanAccount): Loan {
     ? toTransactionResponse(context, pendingRow)
     : null;
   return buildLoanResponse(
-    { ...loan, uid: loan.userId, fees, pendingPayment },
+    { uid: loan.userId, fees, pendingPayment, ...loan },
     loan.state
   );
 }

@@ -2,7 +2,7 @@ import type { Loan, LoanStatus, Page } from '@lunas/core';
 import { and } from 'drizzle-orm';
 import type { Context } from '../context';
 import { matchIfDefined } from '../db/ownership';
-import { mapPage, type PageQuery } from '../db/pagination';
+import type { PageQuery } from '../db/pagination';
 import { loans } from '../db/schema';
 import { runInTransaction } from '../db/transaction';
 import type { BackOfficeHandlers, BorrowerHandlers } from '../http/handlers';
@@ -12,20 +12,26 @@ import { createWalkInLoan } from './creation';
 import { selectLoanPage } from './queries';
 import { toLoanResponse } from './response';
 import { reconcileStaleLoans } from './staleLoans';
-import { loadLoan } from './store';
+import { loadLoan, refreshIfStale } from './store';
 
 async function listLoans(
   context: Context,
   query: PageQuery & { status?: LoanStatus },
   userId?: string
 ): Promise<Page<Loan>> {
-  await reconcileStaleLoans(context, { userId });
+  if (query.status) {
+    await reconcileStaleLoans(context, { userId });
+  }
   const where = and(
     matchIfDefined(loans.userId, userId),
     matchIfDefined(loans.status, query.status)
   );
   const page = await selectLoanPage(context, where, query);
-  return mapPage(page, (loan) => toLoanResponse(context, loan));
+  const items: Loan[] = [];
+  for (const loan of page.items) {
+    items.push(toLoanResponse(context, await refreshIfStale(context, loan)));
+  }
+  return { items, nextCursor: page.nextCursor };
 }
 
 export const borrowerHandlers = {

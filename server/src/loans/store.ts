@@ -22,13 +22,19 @@ export async function lockLoan(
   return isStale(loan) ? reconcileLoan(tx, loan.id) : loan;
 }
 
-/** Returns a loan up to date, whether or not the nightly fee run has reached it. */
+/** Returns `loan` up to date, whether or not the nightly fee run has reached it. */
+export async function refreshIfStale(
+  context: Context,
+  loan: LoanAccount
+): Promise<LoanAccount> {
+  return isStale(loan)
+    ? runInTransaction(context, (tx) => lockLoan(tx, loan))
+    : loan;
+}
+
 export async function loadLoan(
   context: Context,
   selector: RowSelector
 ): Promise<LoanAccount> {
-  const loan = await selectLoan(context, selector);
-  return isStale(loan)
-    ? runInTransaction(context, (tx) => lockLoan(tx, selector))
-    : loan;
+  return refreshIfStale(context, await selectLoan(context, selector));
 }
