@@ -11,7 +11,7 @@ import { startInbox, type Inbox } from './inbox';
 import { createRouteClient, type RouteClient } from './routeClient';
 import { signIn, type Session } from './signIn';
 
-export interface BackendOptions {
+interface BackendOptions {
   databaseUrl: string;
   /** Defaults to a free port. */
   port?: number;

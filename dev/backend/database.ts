@@ -15,7 +15,7 @@ const DEFAULT_DATABASE_URL = 'postgres://localhost:5432/lunas_dev';
 const MAINTENANCE_DATABASE = 'postgres';
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   drop(): Promise<void>;
 }
@@ -101,18 +101,26 @@ export async function ensureDatabase(databaseUrl: string): Promise<void> {
   }
 }
 
+/** Avoids `with (force)`, which an ordinary role cannot use while autovacuum runs. */
+async function dropDatabase(databaseUrl: string, name: string): Promise<void> {
+  const maintenanceUrl = replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE);
+  await queryDatabase(
+    maintenanceUrl,
+    `alter database ${name} allow_connections false`
+  );
+  await queryDatabase(
+    maintenanceUrl,
+    `select pg_terminate_backend(pid) from pg_stat_activity
+     where datname = $1 and usename = current_user`,
+    [name]
+  );
+  await queryDatabase(maintenanceUrl, `drop database ${name}`);
+}
+
 /** Creates an empty database on the PostgreSQL server of `resolveDatabaseUrl`. */
 export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   const name = `lunas_test_${randomBytes(6).toString('hex')}`;
   const url = replaceDatabaseName(resolveDatabaseUrl(), name);
   await createDatabase(url);
-  return {
-    url,
-    async drop() {
-      await queryDatabase(
-        replaceDatabaseName(url, MAINTENANCE_DATABASE),
-        `drop database if exists ${name} with (force)`
-      );
-    },
-  };
+  return { url, drop: () => dropDatabase(url, name) };
 }

@@ -22,6 +22,8 @@ export interface Inbox {
   listMessages(): InboxMessage[];
   /** Resolves to the newest code for `email`, once it is one not yet returned. */
   waitForCode(email: string): Promise<string>;
+  /** Makes `waitForCode` skip the codes that `email` has received so far. */
+  discardCodes(email: string): void;
   close(): Promise<void>;
 }
 
@@ -53,8 +55,9 @@ export async function startInbox(
   await once(listener, 'listening');
 
   function takeCode(email: string): string | undefined {
+    const address = email.trim().toLowerCase();
     const message = messages.find(
-      ({ to, text }) => to === email && CODE_PATTERN.test(text)
+      ({ to, text }) => to === address && CODE_PATTERN.test(text)
     );
     if (!message || returnedMessages.has(message)) {
       return undefined;
@@ -64,16 +67,15 @@ export async function startInbox(
   }
 
   async function waitForCode(email: string): Promise<string> {
-    const address = email.trim().toLowerCase();
     const signal = AbortSignal.timeout(CODE_TIMEOUT_MS);
-    let code = takeCode(address);
+    let code = takeCode(email);
     while (!code) {
       await once(events, 'message', { signal }).catch(() => {
         throw new Error(
-          `No sign-in code for ${address} within ${CODE_TIMEOUT_MS} ms`
+          `No sign-in code for ${email} within ${CODE_TIMEOUT_MS} ms`
         );
       });
-      code = takeCode(address);
+      code = takeCode(email);
     }
     return code;
   }
@@ -82,6 +84,7 @@ export async function startInbox(
     url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     listMessages: () => [...messages],
     waitForCode,
+    discardCodes: takeCode,
     close: () => new Promise((resolve) => smtpServer.close(resolve)),
   };
 }

@@ -15,6 +15,7 @@ export async function signIn(
   email: string
 ): Promise<Session> {
   const anonymousClient = createRouteClient(serverUrl);
+  inbox.discardCodes(email);
   await anonymousClient.call(publicRoutes.requestCode, { body: { email } });
   const code = await inbox.waitForCode(email);
   const tokens = await anonymousClient.call(publicRoutes.verifyCode, {

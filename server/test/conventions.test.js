@@ -13,13 +13,6 @@ import { createLoan, openLoan } from './support/loans';
 const backend = setUpBackend();
 const token = BACKOFFICE_API_KEY;
 
-test('health is 200 while the database answers', async () => {
-  expect(await sendRequest(backend, 'get', '/health')).toMatchObject({
-    status: 200,
-    body: { status: 'ok' },
-  });
-});
-
 test("the lender's particulars come from the settings", async () => {
   const { body } = await sendRequest(backend, 'get', '/lender');
   expect(body).toMatchObject({

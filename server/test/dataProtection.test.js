@@ -79,7 +79,9 @@ afterAll(() => cluster.close());
 
 function listLeakedSecrets(text) {
   return Object.entries(secrets)
-    .filter(([, pattern]) => text.match(pattern))
+    .filter(([, secret]) =>
+      secret instanceof RegExp ? secret.test(text) : text.includes(secret)
+    )
     .map(([name]) => name);
 }
 

@@ -86,6 +86,17 @@ describe('a statement', () => {
     expect(text).toContain('Page 4 of 4');
   });
 
+  test('says that a payday loan of 10 weeks is repaid monthly', async () => {
+    const loan = await openLoan(backend, '2027-01-20', {
+      loanType: 'payday',
+      tenure: 10,
+      tenureUnit: 'week',
+    });
+    expect(await readStatement(loan)).toContain(
+      '10 weeks, repaid as 3 monthly instalments'
+    );
+  });
+
   test('masks the ID number', async () => {
     const loan = await openLoan(backend, '2027-01-20');
     await saveName(loan, PROFILE.fullName);

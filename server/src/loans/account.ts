@@ -6,7 +6,7 @@ import {
 } from '@lunas/core';
 import type { LoanRow, TransactionRow } from '../db/schema';
 
-export interface StoredLoan extends LoanRow {
+interface StoredLoan extends LoanRow {
   /** In the order recorded. */
   transactions: TransactionRow[];
 }

@@ -1,5 +1,6 @@
 import {
   RATE_CAP,
+  countInstalments,
   exceedsRateCap,
   formatDate,
   formatMoney,
@@ -10,6 +11,7 @@ import {
   type LoanTerms,
   type PaymentMethod,
   type Profile,
+  type Tenure,
 } from '@lunas/core';
 
 // The borrower-facing text that PDFs and mail share.
@@ -30,6 +32,14 @@ export const METHOD_LABELS: Record<PaymentMethod, string> = {
 
 function formatCount(count: number, unit: string): string {
   return `${count} ${unit}${count === 1 ? '' : 's'}`;
+}
+
+function describeTenure(terms: Tenure): string {
+  const tenure = formatCount(terms.tenure, terms.tenureUnit);
+  const instalmentCount = countInstalments(terms);
+  return terms.tenureUnit === 'week' && instalmentCount > 1
+    ? `${tenure}, repaid as ${instalmentCount} monthly instalments`
+    : tenure;
 }
 
 export function listBorrowerFields(profile: Profile): Field[] {
@@ -57,7 +67,7 @@ export function listTermsFields(
   return [
     ['Principal', formatMoney(terms.principal)],
     ['Interest rate', `${formatRate(terms.annualRate)} a year`],
-    ['Tenure', formatCount(terms.tenure, terms.tenureUnit)],
+    ['Tenure', describeTenure(terms)],
     [
       'Late fee',
       lateFee > 0 ? `${formatMoney(lateFee)} for each late instalment` : 'None',

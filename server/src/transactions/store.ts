@@ -11,7 +11,7 @@ import { generateReference } from './reference';
 
 // Callers of the functions that write must hold the lock on the loan's row.
 
-export type NewTransaction = Omit<
+type NewTransaction = Omit<
   typeof transactions.$inferInsert,
   'loanId' | 'userId' | 'reference'
 >;

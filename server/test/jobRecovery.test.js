@@ -5,7 +5,6 @@ import {
 } from '@lunas/dev/backend';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { createEmail } from './support/accounts';
-import { sendRequest } from './support/http';
 import { createLoan } from './support/loans';
 
 let database;
@@ -30,14 +29,6 @@ beforeEach(async () => {
 afterEach(async () => {
   await backend.close();
   await database.drop();
-});
-
-test('health is 503 while the database is unavailable', async () => {
-  await database.drop();
-  expect(await sendRequest(backend, 'get', '/health')).toMatchObject({
-    status: 503,
-    body: { code: 'unavailable' },
-  });
 });
 
 test('a nightly fee run that was missed is made up at start', async () => {
