@@ -15,6 +15,7 @@ export const colors = {
   success: '#4caf50',
   warning: '#ff9800',
   danger: '#ff6b6b',
+  selection: '#81b0ff66',
   scrim: '#000000b3',
   qrBackground: '#ffffff',
   qrForeground: '#000000',

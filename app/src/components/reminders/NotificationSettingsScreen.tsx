@@ -47,7 +47,7 @@ export function NotificationSettingsScreen(): JSX.Element {
             subtitle={t(`reminders.setting.${setting}.subtitle`)}
             trailing={
               <Switch
-                aria-label={t(`reminders.setting.${setting}.title`)}
+                accessibilityLabel={t(`reminders.setting.${setting}.title`)}
                 hitSlop={spacing.md}
                 trackColor={{ false: colors.fieldBorder, true: colors.success }}
                 thumbColor={colors.text}

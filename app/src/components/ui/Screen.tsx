@@ -19,6 +19,7 @@ export function Screen({
   return (
     <ScreenFrame {...frameProps}>
       <ScrollView
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         refreshControl={isRefreshable ? refreshControl : undefined}
         contentContainerStyle={[

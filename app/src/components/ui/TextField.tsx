@@ -1,5 +1,11 @@
 import { useState, type JSX } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import { colors, sizes, spacing, typography } from '../../theme';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { fieldStyles } from './fieldStyles';
@@ -40,7 +46,14 @@ export function TextField({
           keyboardAppearance="dark"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.muted}
-          selectionColor={colors.accent}
+          // iOS tints the selection with this colour; Android fills it.
+          selectionColor={
+            Platform.OS === 'android' ? colors.selection : colors.accent
+          }
+          cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
+          // A field that grows instead of scrolling is kept above the keyboard by its screen.
+          scrollEnabled={!inputProps.multiline}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
             setIsFocused(false);

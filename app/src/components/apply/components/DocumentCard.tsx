@@ -116,6 +116,7 @@ export function DocumentCard({
         <Sheet {...previewSheet.props} title={document}>
           <Image
             source={{ uri }}
+            accessible
             aria-label={t('apply.photo.preview', { document })}
             resizeMode="contain"
             style={styles.preview}

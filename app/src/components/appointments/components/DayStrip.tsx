@@ -32,7 +32,7 @@ export function DayStrip({
     <ScrollView
       horizontal
       role="radiogroup"
-      aria-label={t('appointments.nextDays')}
+      accessibilityLabel={t('appointments.nextDays')}
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.content}

@@ -42,7 +42,9 @@ export function CopyRow({ label, value }: CopyRowProps): JSX.Element {
           {isCopied ? t('common.copied') : label}
         </Text>
         <View style={styles.value}>
-          <Text isBold>{value}</Text>
+          <Text isBold style={styles.valueText}>
+            {value}
+          </Text>
           {isCopied ? (
             <Check size={sizes.icon} color={colors.success} />
           ) : (
@@ -56,5 +58,11 @@ export function CopyRow({ label, value }: CopyRowProps): JSX.Element {
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'center', paddingVertical: spacing.md },
-  value: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  value: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  valueText: { flexShrink: 1 },
 });
