@@ -95,7 +95,7 @@ export const sizes = {
 
 export const opacities = {
   pressed: 0.7,
-  disabled: 0.45,
+
   dimmed: 0.35,
 } as const;
 

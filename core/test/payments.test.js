@@ -14,10 +14,15 @@ const history = { ...EMPTY_HISTORY, payments: THREE_ON_TIME };
 
 test('a preview gives the split, the savings and the next due date', () => {
   expect(
-    previewPayment(STANDARD_TERMS, history, '2027-04-29', {
-      option: 'custom',
-      amount: 2_000_00,
-    })
+    previewPayment(
+      STANDARD_TERMS,
+      history,
+      computeState('2027-04-29', history),
+      {
+        option: 'custom',
+        amount: 2_000_00,
+      }
+    )
   ).toMatchObject({
     payment: { breakdown: { principal: 1_919_39, interest: 80_61, fees: 0 } },
     monthsSaved: 3,

@@ -1,11 +1,6 @@
 import { buildRows } from '../schedule/rows';
 import type { Cents } from '../units/money';
-import {
-  chargeFee,
-  computeEarlyFee,
-  findFee,
-  getUnpaidFeeAmount,
-} from './fees';
+import { chargeFee, computeEarlyFee, getUnpaidFeeAmount } from './fees';
 import type { Payment } from './history';
 import { getCurrentRow, getPeriod, type Fee, type Ledger } from './ledger';
 import { computeQuote, type Quote } from './quote';
@@ -31,10 +26,11 @@ function payInstalments(
   rowCount: number,
   available: Cents
 ): Cents {
+  const unpaidFees = ledger.fees.filter((fee) => getUnpaidFeeAmount(fee) > 0);
   let remaining = available;
   let owedThroughRow = 0;
   for (const row of ledger.rows.slice(0, rowCount)) {
-    const fee = findFee(ledger, row.seq);
+    const fee = unpaidFees.find(({ seq }) => seq === row.seq);
     if (fee) {
       remaining = payFee(fee, remaining);
     }

@@ -1,10 +1,10 @@
 import type { LoanHistory, Payment } from '../loan/history';
+import { summarizeReplay, type LoanState } from '../loan/loanState';
 import {
-  computeLoanState,
-  summarizeReplay,
-  type LoanState,
-} from '../loan/loanState';
-import { replayHistory, type AppliedPayment } from '../loan/replay';
+  replayHistory,
+  type AppliedPayment,
+  type Replay,
+} from '../loan/replay';
 import type { LoanTerms } from '../terms/types';
 import type { IsoDate } from '../units/dates';
 import type { Cents } from '../units/money';
@@ -23,32 +23,49 @@ export interface PaymentPreview extends PaymentOutcome {
 const MAX_DATE: IsoDate = '9999-12-31';
 const PREVIEW_PAYMENT_ID = 'preview';
 
+function findPayment({ payments }: Replay, paymentId: string): AppliedPayment {
+  const payment = payments.find(({ id }) => id === paymentId);
+  if (!payment) {
+    throw new RangeError(`history has no payment with paymentId=${paymentId}`);
+  }
+  return payment;
+}
+
+function replayThroughPayment(
+  terms: LoanTerms,
+  history: LoanHistory,
+  paymentId: string,
+  date: IsoDate
+): PaymentOutcome {
+  const replay = replayHistory(terms, history, date, paymentId);
+  return {
+    payment: findPayment(replay, paymentId),
+    stateAfter: summarizeReplay(replay, history, date),
+  };
+}
+
 /** Returns the figures for the receipt of a payment in `history`. */
 export function computePaymentOutcome(
   terms: LoanTerms,
   history: LoanHistory,
   paymentId: string
 ): PaymentOutcome {
-  const { payments } = replayHistory(terms, history, MAX_DATE, paymentId);
-  const payment = payments.find(({ id }) => id === paymentId);
-  if (!payment) {
-    throw new RangeError(`history has no payment with paymentId=${paymentId}`);
-  }
-  const replay = replayHistory(terms, history, payment.date, paymentId);
-  return {
-    payment,
-    stateAfter: summarizeReplay(replay, history, payment.date),
-  };
+  // Only a replay can tell the day on which a payment counts.
+  const { date } = findPayment(
+    replayHistory(terms, history, MAX_DATE, paymentId),
+    paymentId
+  );
+  return replayThroughPayment(terms, history, paymentId, date);
 }
 
-/** Returns what a payment would do if it were the last one made on `date`. */
+/** Returns what a payment would do if it were the last one made on `stateBefore.asOf`. */
 export function previewPayment(
   terms: LoanTerms,
   history: LoanHistory,
-  date: IsoDate,
+  stateBefore: LoanState,
   { amount, option }: Pick<Payment, 'amount' | 'option'>
 ): PaymentPreview {
-  const stateBefore = computeLoanState(terms, history, date);
+  const date = stateBefore.asOf;
   const payment: Payment = {
     id: PREVIEW_PAYMENT_ID,
     amount,
@@ -56,10 +73,11 @@ export function previewPayment(
     paidAt: `${date}T23:59:59.999+08:00`,
     request: null,
   };
-  const outcome = computePaymentOutcome(
+  const outcome = replayThroughPayment(
     terms,
     { ...history, payments: [...history.payments, payment] },
-    payment.id
+    payment.id,
+    date
   );
   return {
     ...outcome,

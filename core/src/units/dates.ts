@@ -15,18 +15,30 @@ const MS_PER_DAY = 86_400_000;
 // Singapore has no daylight saving, and time-zone Intl is unreliable on Hermes.
 const SINGAPORE_OFFSET_MS = 8 * 3_600_000;
 
-function toSingaporeIsoString(instant: Date | Timestamp): string {
-  return new Date(
-    new Date(instant).getTime() + SINGAPORE_OFFSET_MS
-  ).toISOString();
+function padToTwoDigits(value: number): string {
+  return value < 10 ? `0${value}` : `${value}`;
+}
+
+function buildIsoDate(year: number, monthIndex: number, day: number): IsoDate {
+  return `${year}-${padToTwoDigits(monthIndex + 1)}-${padToTwoDigits(day)}`;
+}
+
+/** Returns a Date whose UTC fields are the time in Singapore at `instant`. */
+function shiftToSingapore(instant: Date | Timestamp): Date {
+  return new Date(new Date(instant).getTime() + SINGAPORE_OFFSET_MS);
 }
 
 export function toSingaporeDate(instant: Date | Timestamp): IsoDate {
-  return toSingaporeIsoString(instant).slice(0, 10);
+  const shifted = shiftToSingapore(instant);
+  return buildIsoDate(
+    shifted.getUTCFullYear(),
+    shifted.getUTCMonth(),
+    shifted.getUTCDate()
+  );
 }
 
 export function toSingaporeTime(instant: Date | Timestamp): TimeOfDay {
-  return toSingaporeIsoString(instant).slice(11, 16);
+  return shiftToSingapore(instant).toISOString().slice(11, 16);
 }
 
 export function toSingaporeInstant(date: IsoDate, time: TimeOfDay): Date {
@@ -46,9 +58,11 @@ export function toLocalNoon(date: IsoDate): Date {
 
 /** Returns the calendar day of `localDate` in the device's time zone. */
 export function toIsoDate(localDate: Date): IsoDate {
-  const month = String(localDate.getMonth() + 1).padStart(2, '0');
-  const day = String(localDate.getDate()).padStart(2, '0');
-  return `${localDate.getFullYear()}-${month}-${day}`;
+  return buildIsoDate(
+    localDate.getFullYear(),
+    localDate.getMonth(),
+    localDate.getDate()
+  );
 }
 
 export function addCalendarDays(date: IsoDate, dayCount: number): IsoDate {

@@ -1,8 +1,7 @@
-import { parseRate } from '@lunas/core';
 import type { JSX } from 'react';
-import { Form } from 'react-final-form';
+import { Form, FormSpy } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { Button, HeroCard, Screen, Text } from '../ui';
+import { Button, Screen } from '../ui';
 import { CalculatorFields } from './components/CalculatorFields';
 import { EstimateResult } from './components/EstimateResult';
 import { useApplyWithValues } from './hooks/useApplyWithValues';
@@ -11,8 +10,8 @@ import {
   validateCalculatorValues,
   type CalculatorValues,
 } from './utils/calculatorValues';
-import { parseLoanRequest } from './utils/loanRequest';
 
+/** Each part subscribes to its own form state, so a keystroke renders only what it changes. */
 export function CalculatorScreen(): JSX.Element {
   const { t } = useTranslation();
   const applyWithValues = useApplyWithValues();
@@ -20,40 +19,31 @@ export function CalculatorScreen(): JSX.Element {
     <Form<CalculatorValues>
       initialValues={INITIAL_VALUES}
       validate={validateCalculatorValues}
-      subscription={{ values: true }}
+      subscription={{}}
       onSubmit={applyWithValues}
     >
-      {({ values, form }) => {
-        const request = parseLoanRequest(values);
-        const annualRate = parseRate(values.rate).value;
-        const isValid = request && annualRate !== undefined;
-        return (
-          <Screen
-            title={t('calculator.title')}
-            isLocal
-            footer={
-              <Button
-                label={t('calculator.apply')}
-                disabledReason={
-                  isValid ? undefined : t('calculator.applyDisabled')
-                }
-                onPress={form.submit}
-              />
-            }
-          >
-            <CalculatorFields />
-            {isValid ? (
-              <EstimateResult {...request} annualRate={annualRate} />
-            ) : (
-              <HeroCard>
-                <Text color="muted" isCentered>
-                  {t('calculator.incomplete')}
-                </Text>
-              </HeroCard>
-            )}
-          </Screen>
-        );
-      }}
+      {({ form }) => (
+        <Screen
+          title={t('calculator.title')}
+          isLocal
+          footer={
+            <FormSpy subscription={{ invalid: true }}>
+              {({ invalid }) => (
+                <Button
+                  label={t('calculator.apply')}
+                  disabledReason={
+                    invalid ? t('calculator.applyDisabled') : undefined
+                  }
+                  onPress={form.submit}
+                />
+              )}
+            </FormSpy>
+          }
+        >
+          <CalculatorFields />
+          <EstimateResult />
+        </Screen>
+      )}
     </Form>
   );
 }

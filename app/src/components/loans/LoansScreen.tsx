@@ -1,8 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import Receipt from 'lucide-react-native/icons/receipt';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLoans } from '../../hooks';
-import { Button, ListScreen, QueryFallback, SegmentedControl } from '../ui';
+import {
+  Button,
+  IconButton,
+  ListScreen,
+  QueryFallback,
+  SegmentedControl,
+  useHasLargeText,
+} from '../ui';
 import { LoanCard } from './components/LoanCard';
 import { NoLoans } from './components/NoLoans';
 import { isLoanOpen, listPayableLoans } from './utils/selectors';
@@ -14,6 +22,11 @@ export function LoansScreen(): JSX.Element {
   const navigation = useNavigation();
   const loansQuery = useLoans();
   const [tab, setTab] = useState<(typeof TABS)[number]>('active');
+  const hasLargeText = useHasLargeText();
+  const transactionsLink = {
+    label: t('transactions.title'),
+    onPress: () => navigation.navigate('Transactions'),
+  };
   const allLoans = loansQuery.data ?? [];
   const loans =
     tab === 'active'
@@ -25,11 +38,11 @@ export function LoansScreen(): JSX.Element {
       isTab
       title={t('common.tabs.Loans')}
       headerAction={
-        <Button
-          label={t('transactions.title')}
-          variant="link"
-          onPress={() => navigation.navigate('Transactions')}
-        />
+        hasLargeText ? (
+          <IconButton {...transactionsLink} icon={Receipt} />
+        ) : (
+          <Button {...transactionsLink} variant="link" />
+        )
       }
       list={{
         data: loans,

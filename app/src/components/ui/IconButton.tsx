@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { JSX } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, sizes, type ColorName } from '../../theme';
+import { colors, opacities, sizes, type ColorName } from '../../theme';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {
@@ -11,6 +11,7 @@ interface IconButtonProps {
   color?: ColorName;
   size?: number;
   isBusy?: boolean;
+  isDisabled?: boolean;
 }
 
 export function IconButton({
@@ -20,14 +21,15 @@ export function IconButton({
   color = 'accent',
   size = sizes.iconLarge,
   isBusy = false,
+  isDisabled = false,
 }: IconButtonProps): JSX.Element {
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isBusy}
+      disabled={isBusy || isDisabled}
       onPress={() => onPress()}
-      style={styles.button}
+      style={[styles.button, isDisabled && styles.disabled]}
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
@@ -40,4 +42,5 @@ export function IconButton({
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center' },
+  disabled: { opacity: opacities.dimmed },
 });

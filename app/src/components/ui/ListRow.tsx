@@ -34,7 +34,8 @@ export function ListRow({
   const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ??
+        (icon && !hasLargeText && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.text}>
         <Text isBold={isTitleBold}>{title}</Text>
         {subtitle ? (

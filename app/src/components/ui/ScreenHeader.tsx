@@ -6,10 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../../theme';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
-
-// The header does not scroll, so large text must leave room for the content.
-const MAX_TITLE_SCALE = 1.3;
+import { MAX_TITLE_SCALE, Text } from './Text';
 
 export interface ScreenHeaderProps {
   title: string;

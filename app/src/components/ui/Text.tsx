@@ -12,6 +12,8 @@ import {
 } from '../../theme';
 
 export const MAX_FONT_SCALE = 2;
+// Titles are large already, and at double size a long word would not fit a line.
+export const MAX_TITLE_SCALE = 1.3;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -33,7 +35,9 @@ export function Text({
 }: TextProps): JSX.Element {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        variant === 'title' ? MAX_TITLE_SCALE : MAX_FONT_SCALE
+      }
       style={[
         styles.text,
         variantStyles[variant],

@@ -45,3 +45,4 @@ export { UnsavedChangesGuard } from './UnsavedChangesGuard';
 export { useAnnouncement } from './useAnnouncement';
 export { useFormField } from './useFormField';
 export { useSheet } from './useSheet';
+export { useHasLargeText } from './useHasLargeText';

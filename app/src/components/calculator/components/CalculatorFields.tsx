@@ -4,44 +4,49 @@ import {
   getDefaultRate,
   parseRate,
   type BasisPoints,
+  type LoanType,
 } from '@lunas/core';
 import { useState, type JSX } from 'react';
+import { useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { RateCapNotice } from '../../schedule';
-import { TextField, useFormField } from '../../ui';
-import { toRateText } from '../utils/calculatorValues';
+import { FormTextField } from '../../ui';
+import { toRateText, type CalculatorValues } from '../utils/calculatorValues';
 import { LoanRequestFields } from './LoanRequestFields';
 
 export function CalculatorFields(): JSX.Element {
   const { t } = useTranslation();
-  const { onChange, ...rateField } = useFormField('rate', true);
-  const [typedRate, setTypedRate] = useState<BasisPoints>(0);
+  const form = useForm<CalculatorValues>();
+  const [rateAboveCap, setRateAboveCap] = useState<BasisPoints>();
 
-  function changeRate(text: string): void {
+  function clampRateText(text: string): string {
     const rate = parseRate(text).value ?? 0;
-    setTypedRate(rate);
-    onChange(exceedsRateCap(rate) ? toRateText(RATE_CAP) : text);
+    setRateAboveCap(exceedsRateCap(rate) ? rate : undefined);
+    return exceedsRateCap(rate) ? toRateText(RATE_CAP) : text;
+  }
+
+  function resetRate(loanType: LoanType): void {
+    setRateAboveCap(undefined);
+    form.change('rate', toRateText(getDefaultRate(loanType)));
   }
 
   return (
     <>
-      <LoanRequestFields
-        showsErrorsWhileTyping
-        onLoanTypeChange={(loanType) =>
-          changeRate(toRateText(getDefaultRate(loanType)))
-        }
-      >
-        <TextField
-          {...rateField}
+      <LoanRequestFields showsErrorsWhileTyping onLoanTypeChange={resetRate}>
+        <FormTextField
+          name="rate"
           label={t('calculator.rate')}
           limits={t('calculator.rateLimits', { cap: RATE_CAP })}
           suffix={t('calculator.rateSuffix')}
           inputMode="decimal"
           selectTextOnFocus
-          onChangeText={changeRate}
+          showsErrorWhileTyping
+          formatText={clampRateText}
         />
       </LoanRequestFields>
-      <RateCapNotice agreedRate={typedRate} subject="calculator" />
+      {rateAboveCap !== undefined && (
+        <RateCapNotice agreedRate={rateAboveCap} subject="calculator" />
+      )}
     </>
   );
 }

@@ -1,10 +1,6 @@
-import {
-  estimateLoan,
-  findCeilingViolation,
-  formatMoney,
-  type BasisPoints,
-} from '@lunas/core';
-import { useMemo, type JSX } from 'react';
+import { estimateLoan, findCeilingViolation, formatMoney } from '@lunas/core';
+import type { JSX } from 'react';
+import { useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes } from '../../../theme';
@@ -14,40 +10,31 @@ import {
   Card,
   Columns,
   Divider,
+  HeroCard,
   Notice,
   Stat,
   Text,
 } from '../../ui';
-import type { LoanRequest } from '../utils/loanRequest';
+import { parseTerms, type CalculatorValues } from '../utils/calculatorValues';
 
-interface EstimateResultProps extends LoanRequest {
-  annualRate: BasisPoints;
-}
-
-export function EstimateResult({
-  loanType,
-  amount,
-  tenure,
-  tenureUnit,
-  annualRate,
-}: EstimateResultProps): JSX.Element {
+export function EstimateResult(): JSX.Element {
   const { t } = useTranslation();
-  const terms = useMemo(
-    () => ({
-      loanType,
-      principal: amount,
-      tenure,
-      tenureUnit,
-      annualRate,
-      lateFee: 0,
-    }),
-    [loanType, amount, tenure, tenureUnit, annualRate]
-  );
-  const { rows, levelPayment, totalInterest, totalRepayable } = useMemo(
-    () => estimateLoan(terms),
-    [terms]
-  );
+  const { values } = useFormState<CalculatorValues>({
+    subscription: { values: true },
+  });
+  const terms = parseTerms(values);
+  if (!terms) {
+    return (
+      <HeroCard>
+        <Text color="muted" isCentered>
+          {t('calculator.incomplete')}
+        </Text>
+      </HeroCard>
+    );
+  }
 
+  const { rows, levelPayment, totalInterest, totalRepayable } =
+    estimateLoan(terms);
   return (
     <>
       {findCeilingViolation(terms) && (

@@ -1,8 +1,13 @@
-import { getDefaultRate, parseRate, type BasisPoints } from '@lunas/core';
+import {
+  getDefaultRate,
+  parseRate,
+  type BasisPoints,
+  type PricedTerms,
+} from '@lunas/core';
 import type { ValidationErrors } from 'final-form';
 import { t } from '../../../locales/i18n';
 import type { LoanRequestValues } from '../../../stores/draftStore';
-import { validateLoanRequest } from './loanRequest';
+import { parseLoanRequest, validateLoanRequest } from './loanRequest';
 
 export interface CalculatorValues extends LoanRequestValues {
   rate: string;
@@ -27,4 +32,18 @@ export function validateCalculatorValues(
     ...validateLoanRequest(values),
     rate: parseRate(values.rate).error && t('calculator.errors.rate'),
   };
+}
+
+/** Returns undefined while any field is invalid. */
+export function parseTerms(values: CalculatorValues): PricedTerms | undefined {
+  const request = parseLoanRequest(values);
+  const rate = parseRate(values.rate);
+  return request && !rate.error
+    ? {
+        ...request,
+        principal: request.amount,
+        annualRate: rate.value,
+        lateFee: 0,
+      }
+    : undefined;
 }

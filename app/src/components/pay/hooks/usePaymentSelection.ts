@@ -62,7 +62,7 @@ export function usePaymentSelection(
   const preview = useMemo(
     () =>
       amount
-        ? previewPayment(loan, loan.history, loan.state.asOf, {
+        ? previewPayment(loan, loan.history, loan.state, {
             option,
             amount,
           })

@@ -20,7 +20,11 @@ function buildRoundedRect(
   width: number,
   height: number
 ): string {
-  const radius = Math.min(CORNER_RADIUS, width / 2, height / 2);
+  // On a narrow bar, arcs would not show and would only be slow to draw.
+  if (width < 2 * CORNER_RADIUS) {
+    return `M${x.toFixed(2)} ${y.toFixed(2)}h${width.toFixed(2)}v${height.toFixed(2)}H${x.toFixed(2)}z`;
+  }
+  const radius = Math.min(CORNER_RADIUS, height / 2);
   const arc = `a${radius} ${radius} 0 0 1`;
   const innerWidth = width - 2 * radius;
   const innerHeight = height - 2 * radius;
