@@ -1,5 +1,6 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { mkdtemp, open, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -7,10 +8,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 
-const SERVER_DIRECTORY = fileURLToPath(
-  new URL('../../server', import.meta.url)
-);
-const SERVER_BUNDLE = join(SERVER_DIRECTORY, 'dist/main.js');
+const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 const LISTENING_PATTERN = /"url":"(http:[^"]+)"/;
 const POLL_INTERVAL_MS = 25;
 
@@ -23,20 +21,30 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
+/** Returns the arguments that `npm start` passes to Node, with an absolute path. */
+function listStartArguments(): string[] {
+  const manifest = readFileSync(join(ROOT_DIRECTORY, 'package.json'), 'utf8');
+  const command: string = JSON.parse(manifest).scripts.start;
+  return command
+    .split(' ')
+    .slice(1)
+    .map((word) => (word.startsWith('-') ? word : join(ROOT_DIRECTORY, word)));
+}
+
 /** Does what `npm run build` does. */
 export async function buildServer(): Promise<void> {
   await promisify(execFile)(process.execPath, ['build.mjs'], {
-    cwd: SERVER_DIRECTORY,
+    cwd: join(ROOT_DIRECTORY, 'server'),
   });
 }
 
 /**
- * Runs Node with only `environment`, by default on the built server, and waits
+ * Runs Node with only `environment`, by default as `npm start` does, and waits
  * until it logs its URL. Rejects with the log if the process exits first.
  */
 export async function startServerProcess(
   environment: NodeJS.ProcessEnv,
-  nodeArguments: string[] = [SERVER_BUNDLE]
+  nodeArguments: string[] = listStartArguments()
 ): Promise<ServerProcess> {
   // An empty working directory keeps the developer's .env out.
   const directory = await mkdtemp(join(tmpdir(), 'lunas-server-'));

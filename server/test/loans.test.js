@@ -43,6 +43,19 @@ describe('reading', () => {
     });
   });
 
+  test('parallel reads of a loan succeed only for its borrower', async () => {
+    const loan = await openLoan(backend, '2027-01-29');
+    const clients = [loan.borrower, await signInBorrower(backend)];
+    const outcomes = await Promise.all(
+      repeatCall(20, (index) =>
+        getOutcome(
+          clients[index % 2].call(borrowerRoutes.getLoan, { params: loan })
+        )
+      )
+    );
+    expect(outcomes).toEqual(Array(10).fill(['ok', 'not_found']).flat());
+  });
+
   test("a borrower's loans are listed newest first", async () => {
     const email = createEmail();
     for (const startDate of ['2026-06-01', '2027-01-10', '2026-01-01']) {

@@ -1,4 +1,5 @@
 import type { Page } from '@lunas/core';
+import DataLoader from 'dataloader';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { getToday, type Context, type TxContext } from '../context';
 import type { RowSelector } from '../db/ownership';
@@ -8,25 +9,42 @@ import { loans, transactions } from '../db/schema';
 import { assertFound } from '../errors';
 import { computeLoanAccount, type LoanAccount } from './account';
 
+/** Small enough that PostgreSQL works on one batch while Node handles another. */
+const MAX_BATCH_SIZE = 8;
+
 // One statement reads a loan and its transactions, so they share a snapshot.
 const WITH_TRANSACTIONS = { transactions: { orderBy: transactions.ordinal } };
 
-const SELECTOR_CONDITION = and(
-  eq(loans.id, sql.placeholder('id')),
-  eq(loans.userId, sql`coalesce(${sql.placeholder('userId')}, ${loans.userId})`)
-);
-
-const getSelectQuery = definePreparedQuery((db) =>
-  db.query.loans
-    .findFirst({ where: SELECTOR_CONDITION, with: WITH_TRANSACTIONS })
-    .prepare('select_loan')
-);
+/** Loans requested in the same tick share one query. Nothing is cached. */
+const getLoanLoader = definePreparedQuery((db) => {
+  const query = db.query.loans
+    .findMany({
+      where: sql`${loans.id} = any(${sql.placeholder('ids')})`,
+      with: WITH_TRANSACTIONS,
+    })
+    .prepare('select_loans');
+  return new DataLoader(
+    async (ids: readonly string[]) => {
+      const rows = await query.execute({ ids });
+      return ids.map((id) => rows.find((row) => row.id === id));
+    },
+    { cache: false, maxBatchSize: MAX_BATCH_SIZE }
+  );
+});
 
 const getLockQuery = definePreparedQuery((db) =>
   db
     .select({ id: loans.id })
     .from(loans)
-    .where(SELECTOR_CONDITION)
+    .where(
+      and(
+        eq(loans.id, sql.placeholder('id')),
+        eq(
+          loans.userId,
+          sql`coalesce(${sql.placeholder('userId')}, ${loans.userId})`
+        )
+      )
+    )
     .for('no key update')
     .prepare('lock_loan')
 );
@@ -36,7 +54,8 @@ export async function selectLoan(
   context: Context,
   { id, userId }: RowSelector
 ): Promise<LoanAccount> {
-  const loan = await getSelectQuery(context.db).execute({ id, userId });
+  const row = await getLoanLoader(context.db).load(id);
+  const loan = userId === undefined || row?.userId === userId ? row : undefined;
   assertFound(loan, 'Loan');
   return computeLoanAccount(loan, getToday(context));
 }

@@ -38,8 +38,8 @@ export function toTransactionResponse(
   row: TransactionRow
 ): Transaction {
   return {
-    ...row,
     uid: row.userId,
     instructions: buildInstructions(lender, row),
+    ...row,
   };
 }
