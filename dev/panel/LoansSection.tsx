@@ -10,6 +10,7 @@ import { callBackOffice, useBackOffice } from './panelApi';
 
 function renderLoan({
   id,
+  accountNumber,
   loanType,
   principal,
   status,
@@ -22,7 +23,7 @@ function renderLoan({
   return (
     <ActionForm
       key={id}
-      title={`${formatMoney(principal)} · ${loanType}`}
+      title={`${accountNumber} · ${formatMoney(principal)} · ${loanType}`}
       status={status}
       fields={{
         Cash: formatPlainAmount(nextInstalmentAmount),

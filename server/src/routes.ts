@@ -44,4 +44,5 @@ export const backOfficeHandlers: BackOfficeHandlers = {
   ...loans.backOfficeHandlers,
   ...payments.backOfficeHandlers,
   ...transactions.backOfficeHandlers,
+  ...users.backOfficeHandlers,
 };

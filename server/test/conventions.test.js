@@ -96,3 +96,30 @@ test('responses may not be cached', async () => {
   });
   expect(headers.get('Cache-Control')).toBe('no-store');
 });
+
+test('an empty query parameter is the same as an absent one', async () => {
+  const loan = await createLoan(backend);
+  const { body } = await sendRequest(
+    backend,
+    'get',
+    `/backoffice/transactions?status=&reference=&cursor=&limit=&loanId=${loan.id}`,
+    { token }
+  );
+  expect(body.items).toMatchObject([{ type: 'disbursement' }]);
+});
+
+test("a loan's uid leads to contact details and nothing else", async () => {
+  const { uid } = await createLoan(backend, { email: 'walk-in@example.com' });
+  const { body } = await sendRequest(
+    backend,
+    'get',
+    `/backoffice/borrowers/${uid}`,
+    { token }
+  );
+  expect(body).toEqual({
+    uid,
+    email: 'walk-in@example.com',
+    fullName: null,
+    phone: null,
+  });
+});

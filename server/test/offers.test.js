@@ -195,3 +195,8 @@ describe('disbursing an accepted offer', () => {
     expect(await disburseLoan(backend, application, 'key')).toEqual(loan);
   });
 });
+
+test('repeating an offer changes nothing', async () => {
+  const first = await makeOffer(backend, application);
+  expect(await makeOffer(backend, application)).toEqual(first);
+});

@@ -26,6 +26,14 @@ test('a settled loan takes no payment', async () => {
   expect(await getOutcome(loan.startPayment())).toBe('invalid_state');
 });
 
+test('a request made before another payment succeeded is refused', async () => {
+  const loan = await openLoan(backend, '2027-02-10');
+  await loan.recordCash(INSTALMENT);
+  expect(await getOutcome(loan.startPayment({ paymentCount: 0 }))).toBe(
+    'amount_changed'
+  );
+});
+
 describe('transfer instructions', () => {
   test('hold the account, the reference and the PayNow code', async () => {
     const loan = await openLoan(backend, '2027-02-10');

@@ -7,6 +7,7 @@ import {
   pageQuerySchema,
   timestampSchema,
 } from './primitives';
+import { contactSchema } from './profile';
 
 export const APPOINTMENT_PURPOSES = [
   'consultation',
@@ -35,11 +36,9 @@ export const appointmentSchema = z.object({
 });
 export type Appointment = z.output<typeof appointmentSchema>;
 
-export const backOfficeAppointmentSchema = appointmentSchema.extend({
-  email: z.string().nullable(),
-  fullName: z.string().nullable(),
-  phone: z.string().nullable(),
-});
+export const backOfficeAppointmentSchema = appointmentSchema.extend(
+  contactSchema.shape
+);
 
 export const bookingSchema = z.object({
   purpose: z.enum(APPOINTMENT_PURPOSES),

@@ -24,6 +24,7 @@ import {
   pageQuerySchema,
   reasonBodySchema,
 } from './primitives';
+import { contactSchema } from './profile';
 import type { Route } from './route';
 import {
   backOfficeTransactionQuerySchema,
@@ -149,6 +150,14 @@ export const backOfficeRoutes = {
     params: idParamsSchema,
     body: reasonBodySchema,
     response: loanSchema,
+  },
+
+  getBorrower: {
+    method: 'get',
+    path: '/backoffice/borrowers/{id}',
+    summary: 'Get the contact details for a uid',
+    params: idParamsSchema,
+    response: contactSchema,
   },
 
   listTransactions: {

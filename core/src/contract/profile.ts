@@ -68,3 +68,11 @@ export const profileSchema = z.discriminatedUnion('complete', [
   emptyProfileSchema,
 ]);
 export type Profile = z.output<typeof profileSchema>;
+
+/** What the back office sees of a borrower outside an application. */
+export const contactSchema = z.object({
+  uid: idSchema,
+  email: z.string(),
+  fullName: z.string().nullable(),
+  phone: z.string().nullable(),
+});

@@ -95,6 +95,13 @@ export const paymentRequestSchema = z
     option: z.enum(PAYMENT_OPTIONS),
     amount: positiveMoneySchema,
     method: z.enum(APP_PAYMENT_METHODS),
+    paymentCount: z
+      .int()
+      .min(0)
+      .optional()
+      .describe(
+        'The length of history.payments that the borrower was shown. Instalments are equal, so amount alone cannot detect that one was paid meanwhile'
+      ),
     walletToken: createTextSchema(20_000).min(1).optional(),
   })
   .refine((request) => request.method !== 'wallet' || request.walletToken, {

@@ -4,6 +4,7 @@ import {
   type RouteBody,
   type backOfficeRoutes,
 } from '@lunas/core';
+import { isDeepStrictEqual } from 'node:util';
 import { getToday, type TxContext } from '../context';
 import { getSingleRow } from '../db/rows';
 import { offers } from '../db/schema';
@@ -31,12 +32,20 @@ export async function makeOffer(
   assertNoFieldErrors(
     validateTerms({ ...terms, loanType, principal: terms.amount })
   );
-  await applyAction(tx, application, 'offer', note);
+
   const offer = {
     ...terms,
     agreedRate: terms.annualRate,
     annualRate: applyRateCap(terms.annualRate),
   };
+  const [currentOffer] = application.offers;
+  const isRepeat =
+    application.status === 'offered' &&
+    isDeepStrictEqual(currentOffer, { ...currentOffer, ...offer });
+  if (isRepeat) {
+    return;
+  }
+  await applyAction(tx, application, 'offer', note);
   await tx.db.insert(offers).values({ ...offer, applicationId });
   await queueAccountMail(tx, userId, composeOfferMail(offer));
 }

@@ -10,7 +10,7 @@ import { fetchPage, mapPage } from '../db/pagination';
 import { appointments, type AppointmentRow, type UserRow } from '../db/schema';
 import { runInTransaction } from '../db/transaction';
 import type { BackOfficeHandlers, BorrowerHandlers } from '../http/handlers';
-import { decryptProfile } from '../users/profile';
+import { decryptContact } from '../users/profile';
 import { loadUser } from '../users/store';
 import {
   bookAppointment,
@@ -30,8 +30,7 @@ function toBackOfficeResponse(
   row: AppointmentRow,
   user: UserRow
 ): RouteResponse<typeof backOfficeRoutes.setAppointmentOutcome> {
-  const { email, fullName, phone } = decryptProfile(context, user);
-  return { ...toAppointmentResponse(row), email, fullName, phone };
+  return { ...toAppointmentResponse(row), ...decryptContact(context, user) };
 }
 
 export const borrowerHandlers = {

@@ -16,9 +16,12 @@ export const idempotencyHeadersSchema = z.object({
     .regex(/^[ -~]{1,200}$/, 'Must be 1 to 200 printable ASCII characters'),
 });
 
-// Ignores Content-Type, so that a mislabelled body is never read as no body.
 const parseJson = promisify(
-  express.json({ limit: MAX_JSON_BYTES, type: () => true })
+  express.json({
+    limit: MAX_JSON_BYTES,
+    // Ignores Content-Type, so that a mislabelled body is never read as no body.
+    type: () => true,
+  })
 );
 
 const parseMultipart = promisify(
@@ -53,6 +56,13 @@ async function readBody(
       : new ApiError('bad_request', `The body must be ${format.name}`);
   }
   return request.body ?? {};
+}
+
+/** An empty parameter, as in `?loanId=&type=`, is the same as an absent one. */
+function readQuery(request: Request): Record<string, unknown> {
+  return Object.fromEntries(
+    Object.entries(request.query).filter(([, value]) => value !== '')
+  );
 }
 
 function decodeFields<Output>(
@@ -103,7 +113,7 @@ export async function readRouteInput<R extends Route>(
 ): Promise<RouteInput<R>> {
   const ipAddress = request.ip ?? '';
   const params = route.params && decodeParams(route.params, request);
-  const query = route.query && decodeFields(route.query, request.query);
+  const query = route.query && decodeFields(route.query, readQuery(request));
   const body =
     route.body &&
     decodeFields(route.body, await readBody(route, request, response));

@@ -6,6 +6,7 @@ import {
   type Lender,
   type Offer,
 } from '@lunas/core';
+import type { TransactionRow } from '../db/schema';
 import type { LoanAccount } from '../loans/account';
 import type { Receipt } from '../statements/receipt';
 import {
@@ -95,6 +96,21 @@ export function composeReceiptMail(receipt: Receipt): MailContent {
       ),
       receipt.nextDue,
       'You can save this receipt as a PDF in the Lunas app, under Transactions.',
+    ],
+  };
+}
+
+export function composeReversalMail(
+  loan: LoanAccount,
+  { amount, reference, reason }: TransactionRow
+): MailContent {
+  return {
+    subject: `Your payment ${reference} was reversed`,
+    paragraphs: [
+      `Your payment of ${formatMoney(amount)} no longer counts toward loan ${loan.accountNumber}.`,
+      `Reason: ${reason}`,
+      describeNextDue(loan.state),
+      'Please call us if you did not expect this.',
     ],
   };
 }

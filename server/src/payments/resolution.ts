@@ -8,7 +8,7 @@ import { ApiError } from '../errors';
 import type { LoanAccount } from '../loans/account';
 import { reconcileLoan } from '../loans/reconcile';
 import { lockLoan } from '../loans/store';
-import { composeReceiptMail } from '../mail/messages';
+import { composeReceiptMail, composeReversalMail } from '../mail/messages';
 import { queueAccountMail } from '../mail/queue';
 import { buildReceipt } from '../statements/receipt';
 import {
@@ -143,7 +143,12 @@ export function reversePayment(
       throw createStateError('reverse', payment);
     }
     const reversed = await failTransaction(tx, payment, 'reversed', reason);
-    await reconcileLoan(tx, payment.loanId);
+    const loan = await reconcileLoan(tx, payment.loanId);
+    await queueAccountMail(
+      tx,
+      loan.userId,
+      composeReversalMail(loan, reversed)
+    );
     return reversed;
   });
 }

@@ -14,7 +14,10 @@ import { lockLoan } from '../loans/store';
 import { insertTransaction } from '../transactions/store';
 import { queueWalletCharge } from '../wallet/charge';
 
-function assertPayable(loan: LoanAccount): void {
+function assertPayable(
+  loan: LoanAccount,
+  { paymentCount }: PaymentRequest
+): void {
   if (findPendingPayment(loan)) {
     throw new ApiError(
       'payment_pending',
@@ -23,6 +26,10 @@ function assertPayable(loan: LoanAccount): void {
   }
   if (loan.state.status === 'settled') {
     throw new ApiError('invalid_state', 'The loan is settled');
+  }
+  const actualCount = loan.history.payments.length;
+  if (paymentCount !== undefined && paymentCount !== actualCount) {
+    throw new ApiError('amount_changed', `paymentCount is now ${actualCount}`);
   }
 }
 
@@ -57,7 +64,7 @@ export async function startPayment(
     throw createValidationError({ method: `${method} is not offered` });
   }
   const loan = await lockLoan(tx, { id: loanId, userId });
-  assertPayable(loan);
+  assertPayable(loan, request);
   assertValidAmount(loan.state, request);
 
   if (method === 'wallet') {

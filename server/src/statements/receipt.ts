@@ -12,6 +12,7 @@ import type { LoanAccount } from '../loans/account';
 import {
   METHOD_LABELS,
   describeNextDue,
+  listPayoffFields,
   type Field,
   type Section,
 } from './wording';
@@ -80,11 +81,8 @@ export function buildReceipt(
       {
         title: 'After this payment',
         fields: [
-          ['Principal still owed', formatMoney(applied.outstandingPrincipal)],
-          [
-            'Balance with interest and fees',
-            formatMoney(stateAfter.quote.payoff),
-          ],
+          ...listPayoffFields(stateAfter.quote),
+          ['Balance', formatMoney(stateAfter.quote.payoff)],
         ],
       },
     ],

@@ -14,6 +14,7 @@ import { listStatementTables } from './statementTables';
 import {
   describeNextDue,
   listBorrowerFields,
+  listPayoffFields,
   listRateCapNotes,
   listTermsFields,
   type Field,
@@ -46,14 +47,7 @@ function listBalanceFields({
   refundDue,
   totalPaid,
 }: LoanState): Field[] {
-  const fields: Field[] = [
-    ['Principal still owed', formatMoney(quote.outstandingPrincipal)],
-    [
-      quote.accruedInterest < 0 ? 'Interest paid ahead' : 'Interest owed',
-      formatMoney(quote.accruedInterest),
-    ],
-    ['Fees owed', formatMoney(quote.unpaidFees)],
-  ];
+  const fields = listPayoffFields(quote);
   if (quote.earlyFee > 0) {
     fields.push([
       'Early repayment fee if you settle',

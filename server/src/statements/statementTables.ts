@@ -2,7 +2,9 @@ import {
   formatDate,
   formatMoney,
   toSingaporeDate,
+  type ExtraPrincipal,
   type FeeKind,
+  type Instalment,
   type InstalmentStatus,
 } from '@lunas/core';
 import type { TransactionRow } from '../db/schema';
@@ -71,6 +73,8 @@ function buildFeeTable({ state }: LoanAccount): Table {
 function describeAdjustment({
   type,
   failureKind,
+  feeKind,
+  instalmentSeq,
 }: TransactionRow): string | undefined {
   if (type === 'refund') {
     return 'Refund paid to you';
@@ -78,12 +82,19 @@ function describeAdjustment({
   if (failureKind === 'reversed') {
     return 'Payment, later reversed';
   }
-  return failureKind === 'superseded' ? 'Fee, later cancelled' : undefined;
+  return feeKind && failureKind === 'superseded'
+    ? `${FEE_LABELS[feeKind]}, instalment ${instalmentSeq}, later cancelled`
+    : undefined;
 }
 
 function buildAdjustmentTable({ transactions }: LoanAccount): Table {
   const rows: string[][] = [];
-  for (const transaction of transactions) {
+  const getTime = (row: TransactionRow): number =>
+    Date.parse(row.paidAt ?? row.createdAt);
+  const sortedTransactions = transactions.toSorted(
+    (left, right) => getTime(left) - getTime(right)
+  );
+  for (const transaction of sortedTransactions) {
     const description = describeAdjustment(transaction);
     if (description) {
       const { paidAt, createdAt, reference, amount } = transaction;
@@ -99,22 +110,38 @@ function buildAdjustmentTable({ transactions }: LoanAccount): Table {
   };
 }
 
+function buildExtraRow({ date, amount }: ExtraPrincipal): string[] {
+  return [
+    '',
+    formatDate(date),
+    'Extra',
+    ...[amount, 0, 0, amount, amount].map(formatMoney),
+  ];
+}
+
+function buildInstalmentRow(instalment: Instalment): string[] {
+  return [
+    String(instalment.seq),
+    formatDate(instalment.dueDate),
+    INSTALMENT_STATUS_LABELS[instalment.status],
+    ...[
+      instalment.principalPart,
+      instalment.interestPart,
+      instalment.feesDue,
+      instalment.totalDue,
+      instalment.paidAmount,
+    ].map(formatMoney),
+  ];
+}
+
 function buildScheduleTable({ state }: LoanAccount): Table {
   return {
     title: 'Instalments and interest',
     textColumns: { 'No.': 30, 'Due date': 70, 'Status': 55 },
     amountColumns: ['Principal', 'Interest', 'Fee', 'Total', 'Paid'],
-    rows: state.instalments.map((instalment) => [
-      String(instalment.seq),
-      formatDate(instalment.dueDate),
-      INSTALMENT_STATUS_LABELS[instalment.status],
-      ...[
-        instalment.principalPart,
-        instalment.interestPart,
-        instalment.feesDue,
-        instalment.totalDue,
-        instalment.paidAmount,
-      ].map(formatMoney),
+    rows: state.instalments.flatMap((instalment) => [
+      ...instalment.extras.map(buildExtraRow),
+      buildInstalmentRow(instalment),
     ]),
   };
 }

@@ -11,6 +11,7 @@ import {
   type LoanTerms,
   type PaymentMethod,
   type Profile,
+  type Quote,
   type Tenure,
 } from '@lunas/core';
 
@@ -96,13 +97,31 @@ export function listRateCapNotes({
   ];
 }
 
+/** The lines that add up to `quote.payoff`. */
+export function listPayoffFields(quote: Quote): Field[] {
+  return [
+    ['Principal still owed', formatMoney(quote.outstandingPrincipal)],
+    [
+      quote.accruedInterest < 0 ? 'Interest paid ahead' : 'Interest owed',
+      formatMoney(quote.accruedInterest),
+    ],
+    ['Fees owed', formatMoney(quote.unpaidFees)],
+  ];
+}
+
 export function describeNextDue(state: LoanState): string {
-  const { nextInstalment } = state;
+  const { nextInstalment, quote, refundDue } = state;
   if (state.status === 'settled' || !nextInstalment) {
-    return 'This loan is paid in full. Nothing more is due.';
+    return refundDue < 0
+      ? `This loan is paid in full. Please return the ${formatMoney(-refundDue)} that we refunded from a payment that was later reversed.`
+      : 'This loan is paid in full. Nothing more is due.';
   }
   if (state.status === 'closed') {
-    return `This loan is closed, with ${formatMoney(state.quote.total)} unpaid. No more interest or late fees are added.`;
+    const earlyFeeClause =
+      quote.earlyFee > 0
+        ? `, with the closing day's early repayment fee of ${formatMoney(quote.earlyFee)}`
+        : '';
+    return `This loan is closed, so no more interest or late fees are added. Settling it takes ${formatMoney(quote.total)}${earlyFeeClause}.`;
   }
   const dueDate = formatDate(nextInstalment.dueDate);
   return state.status === 'overdue'

@@ -25,3 +25,11 @@ export function decryptProfile({ cipher }: Context, user: UserRow): Profile {
   const details = cipher.decryptJson<ProfileInput>(user.encryptedProfile);
   return { ...account, ...details, complete: true };
 }
+
+export function decryptContact(
+  context: Context,
+  user: UserRow
+): Pick<Profile, 'uid' | 'email' | 'fullName' | 'phone'> {
+  const { uid, email, fullName, phone } = decryptProfile(context, user);
+  return { uid, email, fullName, phone };
+}

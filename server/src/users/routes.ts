@@ -2,8 +2,8 @@ import { validateProfile } from '@lunas/core';
 import { getToday } from '../context';
 import { runInTransaction } from '../db/transaction';
 import { assertNoFieldErrors } from '../errors';
-import type { BorrowerHandlers } from '../http/handlers';
-import { decryptProfile } from './profile';
+import type { BackOfficeHandlers, BorrowerHandlers } from '../http/handlers';
+import { decryptContact, decryptProfile } from './profile';
 import { loadUser, lockUser, updateUser } from './store';
 
 export const borrowerHandlers = {
@@ -21,3 +21,9 @@ export const borrowerHandlers = {
     return decryptProfile(context, user);
   },
 } satisfies Partial<BorrowerHandlers>;
+
+export const backOfficeHandlers = {
+  async getBorrower(context, { params }) {
+    return decryptContact(context, await loadUser(context, params.id));
+  },
+} satisfies Partial<BackOfficeHandlers>;

@@ -2,15 +2,15 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { getTimestamp, type Context, type TxContext } from '../context';
 import { getSingleRow } from '../db/rows';
 import { users, type UserRow } from '../db/schema';
-import { ApiError } from '../errors';
+import { ApiError, assertFound } from '../errors';
 
 export async function loadUser(
   { db }: Context,
   userId: string
 ): Promise<UserRow> {
-  return getSingleRow(
-    await db.select().from(users).where(eq(users.id, userId))
-  );
+  const [user] = await db.select().from(users).where(eq(users.id, userId));
+  assertFound(user, 'Borrower');
+  return user;
 }
 
 /**

@@ -100,6 +100,7 @@ async function createResources(server, borrower, email) {
     query: { date: addCalendarDays(toSingaporeDate(new Date()), 1) },
   });
   return {
+    'borrowers': { id: loan.uid },
     'loans': loan,
     'instalments': { id: 1 },
     'transactions': await startPayment(borrower, loan),
