@@ -31,6 +31,27 @@ test('a preview gives the split, the savings and the next due date', () => {
   });
 });
 
+test('a preview takes the early fee off the saving', () => {
+  const state = computeState('2027-04-29', history);
+  expect(
+    previewPayment(STANDARD_TERMS, history, state, {
+      option: 'full_settlement',
+      amount: state.quote.total,
+    })
+  ).toMatchObject({ earlyFee: 177_53, netSaving: state.settlementSaving });
+});
+
+test('a payment on a closed loan saves nothing', () => {
+  const closedHistory = { ...history, closedOn: '2027-04-20' };
+  const state = computeState('2027-04-29', closedHistory);
+  expect(
+    previewPayment(STANDARD_TERMS, closedHistory, state, {
+      option: 'custom',
+      amount: 2_000_00,
+    })
+  ).toMatchObject({ monthsSaved: 0, netSaving: 0 });
+});
+
 test('a receipt shows the loan as it stood straight after its payment', () => {
   expect(
     computePaymentOutcome(STANDARD_TERMS, history, THREE_ON_TIME[0].id)

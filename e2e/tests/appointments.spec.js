@@ -1,5 +1,6 @@
 import { Borrower } from '../support/Borrower';
 import { expect, test } from '../support/fixtures';
+import { dropNextReply } from '../support/flows';
 
 async function bookForAnotherBorrower(backend, startAt) {
   await (await new Borrower(backend).register()).bookAppointment(startAt);
@@ -21,6 +22,19 @@ test('a slot taken during booking is explained, and the slots refresh', async ({
   await expect(
     page.getByRole('radio', { name: '2:30 pm', exact: true })
   ).toHaveCount(0);
+});
+
+test('a booking whose reply is lost shows as booked', async ({
+  app,
+  borrower,
+}) => {
+  await app.signIn(borrower.email);
+  await app.selectTab('Appointments');
+  await app.pressButtons('Book a visit');
+  await app.selectOption('3:00 pm');
+  await dropNextReply(app, '**/api/appointments');
+  await app.pressButtons('Book Thu 29 Apr, 3:00 pm');
+  await app.expectText('You can change it until Thu 29 Apr, 1:00 pm.');
 });
 
 test.describe('a booked visit', () => {

@@ -17,12 +17,12 @@ test('an instalment explains its interest, extra principal included', async ({
   await app.pressButtons(/^15 May 2027/);
   await expect(app.getFigure('Interest')).toContainText('S$80.61');
   await app.expectText(
-    '1% of the balance',
+    'The balance × 1% a month',
     'Less 16 of 30 days on S$1,529.27 of extra principal'
   );
 });
 
-test('a quote says when settling costs more than paying to the end', async ({
+test('the quote and the preview say when settling costs more than paying to the end', async ({
   app,
   borrower,
 }) => {
@@ -36,6 +36,11 @@ test('a quote says when settling costs more than paying to the end', async ({
   await app.openLoan();
   await app.selectTab('Settle');
   await app.expectText('S$200.00 more than paying to the end');
+  await app.pressButtons(/^Settle for/);
+  await app.expectText(
+    'An early repayment fee of S$200.00 applies.',
+    'S$200.00 more than paying to the end'
+  );
 });
 
 test('a rate above the cap from a faulty server is shown and computed at 36%', async ({
@@ -101,10 +106,8 @@ test('cash beyond the quote shows as a refund due until it is refunded', async (
     ],
   });
   await app.signIn(borrower.email);
-  await app.selectTab('Loans');
-  await app.selectTab('Closed');
-  await app.pressButtons(/Settled on 29 Jan 2027/);
-  await app.expectText('We owe you S$54.84');
+  await app.pressButtons(/^We owe you S\$54.84/);
+  await app.expectText('You paid more than was needed.');
   await borrower.callBackOffice('recordRefund', loan.id, {
     amount: 54_84,
     method: 'cash',
@@ -134,7 +137,7 @@ test('a reversed payment says why', async ({ app, borrower, loan }) => {
     reason: 'Returned by the bank',
   });
   await app.returnToForeground();
-  await app.pressButtons(/^Transactions/, /Reversed$/);
+  await app.pressButtons(/^S\$470.73 payment reversed/);
   await app.expectText('Payment reversed', 'Returned by the bank');
 });
 

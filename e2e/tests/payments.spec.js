@@ -68,7 +68,7 @@ test('a 5xx is retried only by the borrower, under the same idempotency key', as
   await app.expectText('We did not get an answer');
   await app.launch();
   await app.pressButtons(/^Check your/);
-  await app.expectText('Do not make this payment');
+  await app.expectText('Start again');
   expect(keys).toHaveLength(1);
   await app.pressButtons('Try again');
   await app.expectText('Pending · waiting for your transfer');
@@ -87,4 +87,35 @@ test('two taps in one frame make one payment', async ({
   });
   await app.expectText('Pending · waiting for your transfer');
   expect(await borrower.listAppPayments(loan)).toHaveLength(1);
+});
+
+test('a request that arrives after the borrower started again is not paid twice', async ({
+  app,
+  borrower,
+  loan,
+  page,
+}) => {
+  await page.route('**/api/payments', (route) => route.abort(), { times: 1 });
+  const delayedRequest = page.waitForRequest('**/api/payments');
+  await startWalletPayment(app);
+  await app.pressButtons('Start again');
+  await startWalletPayment(app);
+  await app.expectText('Payment succeeded');
+  expect((await page.request.fetch(await delayedRequest)).status()).toBe(409);
+  expect(await borrower.listAppPayments(loan)).toHaveLength(1);
+});
+
+test('a loan that is settled elsewhere is not replaced by another', async ({
+  app,
+  borrower,
+  loan,
+}) => {
+  await borrower.createLoan({ loanType: 'business' });
+  await borrower.callBackOffice('recordPayment', loan.id, {
+    amount: loan.settlementQuote.total,
+    method: 'cash',
+    paidAt: '2027-04-29T09:00:00+08:00',
+  });
+  await app.returnToForeground();
+  await app.expectText('This loan is settled');
 });

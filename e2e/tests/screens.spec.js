@@ -160,7 +160,7 @@ test('paying by wallet', async ({ app, backend, borrower, page }) => {
   await page.route('**/api/payments', (route) => route.abort(), { times: 1 });
   await app.pressButtons('Pay');
   await startWalletPayment(app);
-  await checkScreen(app, 'pay-unanswered', 'Do not make this payment');
+  await checkScreen(app, 'pay-unanswered', 'Start again');
   await app.pressButtons('Try again');
   await checkScreen(app, 'payment-pending', 'We are waiting for your bank.');
   backend.gateway.setMode('decline');

@@ -32,6 +32,14 @@ test('an expired code says so, and a new one signs in', async ({
   await app.expectText('Profile setup');
 });
 
+test('the code screen survives a restart', async ({ app, borrower }) => {
+  const code = await app.requestCode(borrower.email);
+  await app.expectText('Check your e-mail');
+  await app.launch();
+  await app.fillFields({ '6-digit code': code });
+  await app.expectText('Hello, Sample Borrower');
+});
+
 test('asking for a code with no network says "No connection"', async ({
   app,
   context,

@@ -47,7 +47,8 @@ test.describe('a pending transfer', () => {
     setTime,
   }) => {
     await setTime('2027-04-29T10:12:00+08:00');
-    await app.pressButtons('Back', 'Pay');
+    await app.pressButtons('Back');
+    await app.selectTab('Pay');
     await app.expectText('A payment is pending');
     await expect(app.getButton(/^Review/)).toHaveCount(0);
     await app.pressButtons('View pending payment');
@@ -88,7 +89,7 @@ test.describe('a pending transfer', () => {
     await app.returnToForeground();
     await app.expectText(
       'S$400.00 arrived',
-      'Next to pay: S$70.73 on 15 May 2027.'
+      'you next pay S$70.73 on 15 May 2027.'
     );
   });
 
@@ -133,7 +134,7 @@ test('a quote that changed overnight is refused, and the new one is shown', asyn
   await app.pressButtons('Review S$9,095.60');
   await setTime('2027-04-30T00:01:00+08:00');
   await app.pressButtons('Confirm and get the code');
-  await app.expectText('The amount has changed', 'Review S$9,098.56');
+  await app.expectText('Your loan has changed', 'Review S$9,098.56');
 });
 
 test('a custom amount shows its split and savings as it is typed', async ({

@@ -8,16 +8,8 @@ import {
   formatTime,
   formatWeekdayDate,
   toSingaporeDate,
-  type BasisPoints,
   type Timestamp,
 } from '@lunas/core';
-
-/** Gives `1.4375%` where the twelfth is exact and `10% ÷ 12` where it is not. */
-function formatMonthlyRate(annualRate: BasisPoints): string {
-  return annualRate % 3 === 0
-    ? `${annualRate / 1200}%`
-    : `${formatRate(annualRate)} ÷ 12`;
-}
 
 /** The formats that strings can name, as in `{{amount, money}}`. */
 export const FORMATS = {
@@ -25,7 +17,6 @@ export const FORMATS = {
   compactMoney: formatCompactMoney,
   amount: formatAmount,
   rate: formatRate,
-  monthlyRate: formatMonthlyRate,
   date: formatDate,
   dayMonth: formatDayMonth,
   weekdayDate: formatWeekdayDate,

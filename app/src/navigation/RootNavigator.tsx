@@ -1,7 +1,6 @@
 import {
   DarkTheme,
   NavigationContainer,
-  type InitialState,
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -29,8 +28,8 @@ import {
   TransactionsScreen,
 } from '../components/transactions';
 import { refetchStaleLists, useRuntime } from '../runtime';
-import type { SessionState } from '../stores/sessionStore';
 import { colors } from '../theme';
+import { getInitialState } from './getInitialState';
 import { TabNavigator } from './TabNavigator';
 import type { StackParamList } from './types';
 
@@ -47,32 +46,6 @@ const NAVIGATION_THEME: Theme = {
     border: colors.line,
   },
 };
-
-function getInitialState({
-  status,
-  pendingPrefill,
-  isFirstSignIn,
-}: SessionState): InitialState | undefined {
-  if (status !== 'signedIn') {
-    return undefined;
-  }
-  if (pendingPrefill) {
-    return {
-      routes: [
-        { name: 'Tabs' },
-        { name: 'Apply', params: { prefill: pendingPrefill } },
-      ],
-    };
-  }
-  return isFirstSignIn
-    ? {
-        routes: [
-          { name: 'Tabs' },
-          { name: 'Profile', params: { reason: 'firstSignIn' } },
-        ],
-      }
-    : undefined;
-}
 
 export function RootNavigator(): JSX.Element {
   const { sessionStore, queryClient } = useRuntime();

@@ -35,6 +35,7 @@ export async function signIn(
   runtime.sessionStore.setState({
     status: 'signedIn',
     email,
+    codeRequest: null,
     isFirstSignIn: isNew,
   });
 }

@@ -20,7 +20,7 @@ export function hasErrorCode(
   return error instanceof ApiError && codes.includes(error.code);
 }
 
-/** True when the server gave no verdict, so a write may or may not have happened. */
+/** True when no definitive response arrived, so a write may or may not have happened. */
 export function isOutcomeUnknown(error: unknown): boolean {
   return isServerUnreachable(error) || hasErrorCode(error, 'internal_error');
 }

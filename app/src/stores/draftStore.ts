@@ -1,4 +1,9 @@
-import type { DocumentKind, LoanType, TenureUnit } from '@lunas/core';
+import type {
+  DocumentKind,
+  Employment,
+  LoanType,
+  TenureUnit,
+} from '@lunas/core';
 import uuid from 'react-native-uuid';
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -29,6 +34,8 @@ export interface Draft {
   id: string;
   step: ApplicationStep;
   values: ApplicationValues;
+  /** Edits on the income step that are not yet saved to the profile. */
+  incomeEdits?: { employment?: Employment; monthlyIncome: string };
   photoIds: Partial<Record<DocumentKind, string>>;
 }
 

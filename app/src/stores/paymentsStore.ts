@@ -3,12 +3,10 @@ import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { KeyValueStorage } from '../services/Services';
 
-/** A payment request that was sent and has had no verdict from the server. */
+/** A payment request that was sent and has no definitive response. */
 export interface PaymentAttempt {
   idempotencyKey: string;
   request: PaymentRequest;
-  /** The loan's payments before the attempt, to tell whether it arrived. */
-  priorPaymentIds: string[];
 }
 
 export interface PaymentsState {

@@ -7,6 +7,8 @@ export interface SessionState {
   status: 'signedOut' | 'signedIn' | 'expired';
   /** Whose data is on the phone. It outlives an expired session. */
   email: string | null;
+  /** Stored because the app may be killed while the borrower reads the mail. */
+  codeRequest: { email: string; expiresAtMs: number } | null;
   isFirstSignIn: boolean;
   /** Calculator values to apply with once the borrower has signed in. */
   pendingPrefill: LoanRequestValues | null;
@@ -15,6 +17,7 @@ export interface SessionState {
 export const SIGNED_OUT_SESSION: SessionState = {
   status: 'signedOut',
   email: null,
+  codeRequest: null,
   isFirstSignIn: false,
   pendingPrefill: null,
 };
@@ -27,7 +30,11 @@ export function createSessionStore(
       name: 'session',
       version: 1,
       storage: createJSONStorage(() => storage),
-      partialize: ({ status, email }) => ({ status, email }),
+      partialize: ({ status, email, codeRequest }) => ({
+        status,
+        email,
+        codeRequest,
+      }),
     })
   );
 }

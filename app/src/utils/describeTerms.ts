@@ -1,4 +1,9 @@
-import { countDaysBetween, type IsoDate, type Tenure } from '@lunas/core';
+import {
+  countDaysBetween,
+  type BasisPoints,
+  type IsoDate,
+  type Tenure,
+} from '@lunas/core';
 import { t } from '../locales/i18n';
 
 /** `24 months`, `1 week` */
@@ -15,4 +20,11 @@ export function describeRelativeDate(date: IsoDate, today: IsoDate): string {
   return dayCount > 0
     ? t('common.inDays', { count: dayCount })
     : t('common.daysAgo', { count: -dayCount });
+}
+
+/** `1.4375% a month`, or `10% a year ÷ 12` where the decimal would not terminate. */
+export function describeMonthlyRate(annualRate: BasisPoints): string {
+  return annualRate % 3 === 0
+    ? t('common.monthlyRate.exact', { percent: annualRate / 1200 })
+    : t('common.monthlyRate.fraction', { rate: annualRate });
 }

@@ -1,3 +1,7 @@
 export { describeError } from './describeError';
-export { describeRelativeDate, describeTenure } from './describeTerms';
+export {
+  describeMonthlyRate,
+  describeRelativeDate,
+  describeTenure,
+} from './describeTerms';
 export { joinDetails, joinSentences } from './joinText';

@@ -53,6 +53,20 @@ test('the draft is whole when the app is killed with the camera open', async () 
   await expectText('ID front, ID back');
 });
 
+test('an edited income survives closing the form, and is saved on Continue', async () => {
+  await pressButtons(/^Employed/);
+  await fillField('Monthly income', '6100');
+  await pressButtons('Save and close', /^Unfinished application/, 'Continue');
+  await waitFor(() =>
+    expect(services.api.profile.monthlyIncome).toBe(6_100_00)
+  );
+});
+
+test("the calculator asks before it replaces a draft's figures", async () => {
+  await pressButtons('Save and close', 'Calculator', 'Apply with these values');
+  await expectText('Change your unfinished application?');
+});
+
 test('a retaken photo replaces the old file', async () => {
   await pressButtons(/^Documents/, 'Retake: ID front');
   await waitFor(() =>

@@ -22,6 +22,18 @@ test('a saved ID number is masked', async () => {
   expect(screen.queryByDisplayValue('S0000000J')).toBeNull();
 });
 
+test('opening the ID number without typing keeps it', async () => {
+  await pressButtons(/^ID number/);
+  await fillField('Full name', '美玲');
+  await pressButtons('Save');
+  await waitFor(() =>
+    expect(api.profile).toMatchObject({
+      fullName: '美玲',
+      idNumber: 'S0000000J',
+    })
+  );
+});
+
 test('a wrong check letter is named beside the field', async () => {
   await pressButtons(/^ID number/);
   await fillField('ID number', 's1234567a');

@@ -21,6 +21,7 @@ export type EarlyFeeBasis =
   | 'free_period'
   | 'last_instalment'
   | 'waived'
+  | 'already_charged'
   | 'cut_to_ceiling'
   | 'percentage';
 
@@ -98,6 +99,9 @@ export function computeEarlyFee(
 ): EarlyFee {
   if (ledger.terms.earlyFeePct === 0) {
     return { amount: 0, basis: 'not_in_terms' };
+  }
+  if (ledger.endedOn) {
+    return { amount: 0, basis: 'already_charged' };
   }
   if (ledger.pastRowCount >= ledger.rows.length - 1) {
     return { amount: 0, basis: 'last_instalment' };

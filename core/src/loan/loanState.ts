@@ -54,6 +54,7 @@ export interface LoanState {
   /** The day a payment reached the payoff. */
   endedOn: IsoDate | null;
   settledOn: IsoDate | null;
+  closedOn: IsoDate | null;
 }
 
 function getLoanStatus(
@@ -138,6 +139,7 @@ export function summarizeReplay(
     totalPaid: paid.principal + paid.interest + paid.fees,
     refundDue: ledger.overpaid - sumAmounts(refunds, ({ amount }) => amount),
     endedOn: ledger.endedOn,
+    closedOn: isClosed ? history.closedOn : null,
     settledOn: status === 'settled' ? findSettlementDate(payments) : null,
   };
 }

@@ -7,7 +7,7 @@ import {
 } from '../loan/replay';
 import type { LoanTerms } from '../terms/types';
 import type { IsoDate } from '../units/dates';
-import type { Cents } from '../units/money';
+import { sumAmounts, type Cents } from '../units/money';
 
 /** A payment, and the loan as it stood straight after it. */
 export interface PaymentOutcome {
@@ -18,6 +18,10 @@ export interface PaymentOutcome {
 export interface PaymentPreview extends PaymentOutcome {
   monthsSaved: number;
   interestSaved: Cents;
+  /** The early repayment fee that the payment would cause. */
+  earlyFee: Cents;
+  /** `interestSaved − earlyFee`; negative when the payment raises the loan's cost. */
+  netSaving: Cents;
 }
 
 const MAX_DATE: IsoDate = '9999-12-31';
@@ -58,6 +62,10 @@ export function computePaymentOutcome(
   return replayThroughPayment(terms, history, paymentId, date);
 }
 
+function sumFeesDue({ instalments }: LoanState): Cents {
+  return sumAmounts(instalments, ({ feesDue }) => feesDue);
+}
+
 /** Returns what a payment would do if it were the last one made on `stateBefore.asOf`. */
 export function previewPayment(
   terms: LoanTerms,
@@ -79,10 +87,16 @@ export function previewPayment(
     payment.id,
     date
   );
+  const { stateAfter } = outcome;
+  // A closed loan has no future interest to save.
+  const baseline = stateBefore.status === 'closed' ? stateAfter : stateBefore;
+  const interestSaved = baseline.totalInterest - stateAfter.totalInterest;
+  const earlyFee = sumFeesDue(stateAfter) - sumFeesDue(stateBefore);
   return {
     ...outcome,
-    monthsSaved:
-      stateBefore.instalments.length - outcome.stateAfter.instalments.length,
-    interestSaved: stateBefore.totalInterest - outcome.stateAfter.totalInterest,
+    monthsSaved: baseline.instalments.length - stateAfter.instalments.length,
+    interestSaved,
+    earlyFee,
+    netSaving: interestSaved - earlyFee,
   };
 }

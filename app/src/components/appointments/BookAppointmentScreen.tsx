@@ -5,9 +5,9 @@ import {
 } from '@lunas/core';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useListMutation } from '../../hooks';
+
 import type { ScreenProps } from '../../navigation/types';
-import { queryKeys, useServices } from '../../runtime';
+import { useServices } from '../../runtime';
 import {
   FieldFrame,
   RadioGroup,
@@ -17,6 +17,7 @@ import {
 } from '../ui';
 import { SlotPicker } from './components/SlotPicker';
 import { SlotSubmitButton } from './components/SlotSubmitButton';
+import { useSlotRequest } from './hooks/useSlotRequest';
 import { useSlotSelection } from './hooks/useSlotSelection';
 
 export function BookAppointmentScreen({
@@ -29,9 +30,8 @@ export function BookAppointmentScreen({
   );
   const [note, setNote] = useState('');
   const selection = useSlotSelection();
-  const booking = useListMutation(
-    queryKeys.appointments,
-    (startAt: Timestamp) => api.bookAppointment({ purpose, startAt, note })
+  const booking = useSlotRequest((startAt: Timestamp) =>
+    api.bookAppointment({ purpose, startAt, note })
   );
   const label = selection.startAt
     ? t('appointments.bookAt', { at: selection.startAt })
@@ -44,7 +44,7 @@ export function BookAppointmentScreen({
         <SlotSubmitButton
           label={label}
           selection={selection}
-          action={booking}
+          request={booking}
         />
       }
     >
@@ -67,7 +67,7 @@ export function BookAppointmentScreen({
         onChangeText={setNote}
       />
       <UnsavedChangesGuard
-        hasChanges={note.trim() !== '' && !booking.isSuccess}
+        hasChanges={note.trim() !== '' && !booking.isBooked}
       />
     </Screen>
   );

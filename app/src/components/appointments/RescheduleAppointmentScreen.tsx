@@ -2,12 +2,13 @@ import { toSingaporeDate, type Timestamp } from '@lunas/core';
 import Calendar from 'lucide-react-native/icons/calendar';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppointments, useListMutation } from '../../hooks';
+import { useAppointments } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { queryKeys, useServices } from '../../runtime';
+import { useServices } from '../../runtime';
 import { Notice, Screen } from '../ui';
 import { SlotPicker } from './components/SlotPicker';
 import { SlotSubmitButton } from './components/SlotSubmitButton';
+import { useSlotRequest } from './hooks/useSlotRequest';
 import { useSlotSelection } from './hooks/useSlotSelection';
 
 export function RescheduleAppointmentScreen({
@@ -22,9 +23,8 @@ export function RescheduleAppointmentScreen({
   const selection = useSlotSelection(
     appointment && toSingaporeDate(appointment.startAt)
   );
-  const reschedule = useListMutation(
-    queryKeys.appointments,
-    (startAt: Timestamp) => api.rescheduleAppointment(appointmentId, startAt)
+  const reschedule = useSlotRequest((startAt: Timestamp) =>
+    api.rescheduleAppointment(appointmentId, startAt)
   );
   const label = selection.startAt
     ? t('appointments.moveTo', { at: selection.startAt })
@@ -37,7 +37,7 @@ export function RescheduleAppointmentScreen({
         <SlotSubmitButton
           label={label}
           selection={selection}
-          action={reschedule}
+          request={reschedule}
         />
       }
     >

@@ -1,45 +1,30 @@
 import type { JSX } from 'react';
-import { Form, FormSpy } from 'react-final-form';
+import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Screen } from '../ui';
+import { Screen } from '../ui';
+import { ApplyButton } from './components/ApplyButton';
 import { CalculatorFields } from './components/CalculatorFields';
 import { EstimateResult } from './components/EstimateResult';
-import { useApplyWithValues } from './hooks/useApplyWithValues';
 import {
   INITIAL_VALUES,
   validateCalculatorValues,
-  type CalculatorValues,
 } from './utils/calculatorValues';
 
-/** Each part subscribes to its own form state, so a keystroke renders only what it changes. */
+/**
+ * The form is never submitted. Each part subscribes to the form state that it
+ * needs, so a keystroke renders only what it changes.
+ */
 export function CalculatorScreen(): JSX.Element {
   const { t } = useTranslation();
-  const applyWithValues = useApplyWithValues();
   return (
-    <Form<CalculatorValues>
+    <Form
       initialValues={INITIAL_VALUES}
       validate={validateCalculatorValues}
       subscription={{}}
-      onSubmit={applyWithValues}
+      onSubmit={() => {}}
     >
-      {({ form }) => (
-        <Screen
-          title={t('calculator.title')}
-          isLocal
-          footer={
-            <FormSpy subscription={{ invalid: true }}>
-              {({ invalid }) => (
-                <Button
-                  label={t('calculator.apply')}
-                  disabledReason={
-                    invalid ? t('calculator.applyDisabled') : undefined
-                  }
-                  onPress={form.submit}
-                />
-              )}
-            </FormSpy>
-          }
-        >
+      {() => (
+        <Screen title={t('calculator.title')} isLocal footer={<ApplyButton />}>
           <CalculatorFields />
           <EstimateResult />
         </Screen>

@@ -4,7 +4,6 @@ import {
   useRoute,
   type RouteProp,
 } from '@react-navigation/native';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLoans } from '../../hooks';
@@ -15,9 +14,10 @@ import type {
 } from '../../navigation/types';
 import { useServices } from '../../runtime';
 import { listPayableLoans } from '../loans';
-import { EmptyState, QueryFallback, Screen } from '../ui';
+import { QueryFallback, Screen } from '../ui';
 import { CompromisedDeviceState } from './components/CompromisedDeviceState';
 import { LoanSelector } from './components/LoanSelector';
+import { NothingToPayState } from './components/NothingToPayState';
 import { PaymentForm } from './components/PaymentForm';
 
 type PayRoute =
@@ -35,7 +35,11 @@ export function PayScreen(): JSX.Element {
 
   const isTab = name === 'Pay';
   const loans = listPayableLoans(loansQuery.data ?? []);
-  const loan = loans.find(({ id }) => id === loanId) ?? loans[0];
+  const loan = loans.find(({ id }) => id === loanId);
+  // The default is stored, so that new data never changes the loan being paid.
+  if (loanId === undefined && loans[0]) {
+    setLoanId(loans[0].id);
+  }
 
   function showPayment({ id }: Transaction): void {
     setLastPaymentId(id);
@@ -57,11 +61,9 @@ export function PayScreen(): JSX.Element {
     return (
       <Screen title={t('pay.title')} isTab={isTab} isRefreshable>
         {loansQuery.data ? (
-          <EmptyState
-            icon={CircleCheck}
-            tone="success"
-            title={t('pay.empty.title')}
-            message={t('pay.empty.message')}
+          <NothingToPayState
+            hasOtherLoans={loans.length > 0}
+            onPayOtherLoan={() => setLoanId(undefined)}
           />
         ) : (
           <QueryFallback query={loansQuery} />
@@ -71,7 +73,7 @@ export function PayScreen(): JSX.Element {
   }
   return (
     <PaymentForm
-      // The form starts afresh for another loan and after each payment.
+      // The form resets for another loan and after each payment.
       key={`${loan.id}:${lastPaymentId}`}
       loan={loan}
       initialOption={loan.id === params?.loanId ? params.option : undefined}

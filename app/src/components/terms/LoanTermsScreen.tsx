@@ -36,7 +36,7 @@ const EXAMPLE_TERMS: Omit<LoanTerms, 'startDate'> = {
   tenure: 24,
   tenureUnit: 'month',
   lateFee: MAX_LATE_FEE,
-  earlyFeePct: 0,
+  earlyFeePct: 2_00,
   earlyFeeFreeDays: DEFAULT_EARLY_FEE_FREE_DAYS,
 };
 

@@ -8,7 +8,7 @@ interface MoneyFieldProps extends Omit<TextFieldProps, 'onChange'> {
   onChange: (text: string) => void;
 }
 
-/** Takes an amount as typed or pasted, and tidies it when the field is left. */
+/** Takes an amount as typed or pasted, and formats it on blur. */
 export function MoneyField({
   value,
   onChange,

@@ -24,7 +24,7 @@ interface QueryFallbackProps {
   layout?: keyof typeof SKELETON_LAYOUTS;
 }
 
-/** Stands where `query` has not given what a screen needs: loading, failed or not found. */
+/** Rendered while `query` lacks the data that a screen needs: loading, failed or not found. */
 export function QueryFallback({
   query,
   layout = 'detail',

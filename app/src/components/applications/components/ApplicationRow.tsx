@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { describeTenure, joinDetails } from '../../../utils';
 import { ListRow, Pill } from '../../ui';
 import { describeStatus } from '../utils/describeStatus';
+import { getValidOffer } from '../utils/getValidOffer';
 
 interface ApplicationRowProps {
   application: Application;
@@ -17,7 +18,7 @@ export function ApplicationRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const status = describeStatus(application.status);
-  const terms = application.offer ?? application;
+  const terms = getValidOffer(application) ?? application;
   return (
     <ListRow
       icon={FileText}

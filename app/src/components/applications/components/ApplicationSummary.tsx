@@ -5,6 +5,7 @@ import { describeTenure, joinDetails } from '../../../utils';
 import { BigAmount, HeroCard, Pill, Text } from '../../ui';
 import { describeStatus } from '../utils/describeStatus';
 import { estimateOffer } from '../utils/estimateOffer';
+import { getValidOffer } from '../utils/getValidOffer';
 
 interface ApplicationSummaryProps {
   application: Application;
@@ -22,7 +23,8 @@ function describeRepayment(offer: Offer): string {
 export function ApplicationSummary({
   application,
 }: ApplicationSummaryProps): JSX.Element {
-  const { status, offer, loanType } = application;
+  const { status, loanType } = application;
+  const offer = getValidOffer(application);
   return (
     <HeroCard>
       <Pill {...describeStatus(status)} />

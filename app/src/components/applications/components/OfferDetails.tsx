@@ -17,6 +17,7 @@ import {
 } from '../../schedule';
 import { Card, Columns, Divider, Stat } from '../../ui';
 import { estimateOffer } from '../utils/estimateOffer';
+import { getValidOffer } from '../utils/getValidOffer';
 
 interface OfferDetailsProps {
   application: Application;
@@ -32,6 +33,25 @@ export function OfferDetails({
   offer,
 }: OfferDetailsProps): JSX.Element {
   const { t } = useTranslation();
+  const isValid = getValidOffer(application) !== null;
+  const comparison = (
+    <Columns minColumnWidth={sizes.minNarrowColumn}>
+      <Stat
+        label={t('applications.asked')}
+        value={describeAmountAndTenure(application)}
+      />
+      <Stat
+        label={
+          isValid ? t('applications.offered') : t('applications.endedOffer')
+        }
+        value={describeAmountAndTenure(offer)}
+      />
+    </Columns>
+  );
+  if (!isValid) {
+    return <Card>{comparison}</Card>;
+  }
+
   const estimate = estimateOffer(offer);
   return (
     <>
@@ -40,16 +60,7 @@ export function OfferDetails({
         subject="offer"
       />
       <Card>
-        <Columns minColumnWidth={sizes.minNarrowColumn}>
-          <Stat
-            label={t('applications.asked')}
-            value={describeAmountAndTenure(application)}
-          />
-          <Stat
-            label={t('applications.offered')}
-            value={describeAmountAndTenure(offer)}
-          />
-        </Columns>
+        {comparison}
         <Divider />
         <PricingRows terms={offer} />
         <CostRows estimate={estimate} />

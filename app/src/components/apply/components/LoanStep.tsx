@@ -2,7 +2,7 @@ import { MAX_NOTE_LENGTH } from '@lunas/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ValidationErrors } from 'final-form';
 import { useState, type JSX } from 'react';
-import { Form, FormSpy } from 'react-final-form';
+import { Form } from 'react-final-form';
 import { t } from '../../../locales/i18n';
 import {
   EMPTY_DRAFT,
@@ -12,6 +12,7 @@ import { LoanRequestFields, validateLoanRequest } from '../../calculator';
 import { Button, FormTextField } from '../../ui';
 import { useDraft } from '../hooks/useDraft';
 import { DiscardDraft } from './DiscardDraft';
+import { FormChangeListener } from './FormChangeListener';
 import { StepScreen } from './StepScreen';
 
 function validateValues(values: ApplicationValues): ValidationErrors {
@@ -38,14 +39,8 @@ export function LoanStep(): JSX.Element {
           step="loan"
           footer={<Button label={t('common.continue')} onPress={form.submit} />}
         >
-          <FormSpy<ApplicationValues>
-            subscription={{ values: true, dirty: true }}
-            onChange={({ values, dirty }) => {
-              // Opening the form without typing starts no draft.
-              if (values && (dirty || draft)) {
-                updateDraft({ values });
-              }
-            }}
+          <FormChangeListener<ApplicationValues>
+            onChange={(values) => updateDraft({ values })}
           />
           <LoanRequestFields />
           <FormTextField

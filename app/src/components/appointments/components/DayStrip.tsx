@@ -4,7 +4,7 @@ import {
   formatWeekday,
   type IsoDate,
 } from '@lunas/core';
-import type { JSX } from 'react';
+import { useEffect, useRef, useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../../theme';
@@ -28,8 +28,22 @@ export function DayStrip({
   const dates = Array.from({ length: DAY_COUNT }, (_item, index) =>
     addCalendarDays(today, index)
   );
+
+  const scrollRef = useRef<ScrollView>(null);
+  const [contentWidth, setContentWidth] = useState(0);
+  const selectedIndex = dates.indexOf(value);
+
+  // Keeps the chosen day in view, with the two days before it.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({
+      x: (Math.max(0, selectedIndex - 2) * contentWidth) / DAY_COUNT,
+    });
+  }, [selectedIndex, contentWidth]);
+
   return (
     <ScrollView
+      ref={scrollRef}
+      onContentSizeChange={(width) => setContentWidth(width)}
       horizontal
       role="radiogroup"
       accessibilityLabel={t('appointments.nextDays')}

@@ -1,25 +1,25 @@
-import type { Appointment, Timestamp } from '@lunas/core';
 import { useNavigation } from '@react-navigation/native';
-import type { UseMutationResult } from '@tanstack/react-query';
+
 import { useEffect, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOfflineReason } from '../../../hooks';
 import type { StackNavigation } from '../../../navigation/types';
 import { Button, ErrorNotice } from '../../ui';
+import type { SlotRequest } from '../hooks/useSlotRequest';
 import type { SlotSelection } from '../hooks/useSlotSelection';
 import { useTooLateMessage } from '../hooks/useTooLateMessage';
 
 interface SlotSubmitButtonProps {
   label: string;
   selection: SlotSelection;
-  action: UseMutationResult<Appointment, Error, Timestamp>;
+  request: SlotRequest;
 }
 
 /** Claims the chosen slot, then shows Appointments. A refusal refreshes the slots. */
 export function SlotSubmitButton({
   label,
   selection: { startAt, slotsQuery },
-  action,
+  request: { mutation, isBooked },
 }: SlotSubmitButtonProps): JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation<StackNavigation>();
@@ -28,15 +28,15 @@ export function SlotSubmitButton({
 
   // An effect, so that a guard against unsaved changes is lifted first.
   useEffect(() => {
-    if (action.isSuccess) {
+    if (isBooked) {
       navigation.popTo('Tabs', { screen: 'Appointments' });
     }
-  }, [action.isSuccess, navigation]);
+  }, [isBooked, navigation]);
 
   return (
     <>
       <ErrorNotice
-        error={action.error}
+        error={mutation.error}
         messages={{
           slot_taken: t('appointments.slotTaken'),
           invalid_input: t('appointments.slotGone'),
@@ -45,13 +45,13 @@ export function SlotSubmitButton({
       />
       <Button
         label={label}
-        isBusy={action.isPending}
+        isBusy={mutation.isPending}
         disabledReason={
           offlineReason ?? (startAt ? undefined : t('appointments.chooseTime'))
         }
         onPress={() =>
           startAt &&
-          action.mutate(startAt, { onError: () => slotsQuery.refetch() })
+          mutation.mutate(startAt, { onError: () => slotsQuery.refetch() })
         }
       />
     </>

@@ -3,7 +3,6 @@ import {
   exceedsRateCap,
   getDefaultRate,
   parseRate,
-  type BasisPoints,
   type LoanType,
 } from '@lunas/core';
 import { useState, type JSX } from 'react';
@@ -14,19 +13,27 @@ import { FormTextField } from '../../ui';
 import { toRateText, type CalculatorValues } from '../utils/calculatorValues';
 import { LoanRequestFields } from './LoanRequestFields';
 
+const CAP_TEXT = toRateText(RATE_CAP);
+
 export function CalculatorFields(): JSX.Element {
   const { t } = useTranslation();
   const form = useForm<CalculatorValues>();
-  const [rateAboveCap, setRateAboveCap] = useState<BasisPoints>();
+  // What was typed, while the field shows the cap instead.
+  const [clampedText, setClampedText] = useState('');
 
   function clampRateText(text: string): string {
-    const rate = parseRate(text).value ?? 0;
-    setRateAboveCap(exceedsRateCap(rate) ? rate : undefined);
-    return exceedsRateCap(rate) ? toRateText(RATE_CAP) : text;
+    // Further keys, as in `48.5` or `40%`, continue what was typed and not the cap.
+    const typedText =
+      clampedText && text.startsWith(CAP_TEXT)
+        ? text.replace(CAP_TEXT, clampedText)
+        : text;
+    const isAboveCap = exceedsRateCap(parseRate(typedText).value ?? 0);
+    setClampedText(isAboveCap ? typedText : '');
+    return isAboveCap ? CAP_TEXT : typedText;
   }
 
   function resetRate(loanType: LoanType): void {
-    setRateAboveCap(undefined);
+    setClampedText('');
     form.change('rate', toRateText(getDefaultRate(loanType)));
   }
 
@@ -44,9 +51,10 @@ export function CalculatorFields(): JSX.Element {
           formatText={clampRateText}
         />
       </LoanRequestFields>
-      {rateAboveCap !== undefined && (
-        <RateCapNotice agreedRate={rateAboveCap} subject="calculator" />
-      )}
+      <RateCapNotice
+        agreedRate={parseRate(clampedText).value ?? 0}
+        subject="calculator"
+      />
     </>
   );
 }

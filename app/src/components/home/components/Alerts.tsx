@@ -9,7 +9,7 @@ import { useApplications, type LoanWithState } from '../../../hooks';
 import { useRuntime } from '../../../runtime';
 import { describeTenure, joinDetails } from '../../../utils';
 import { AlertCard } from '../../ui';
-import { LoanAlert } from './LoanAlert';
+import { LoanAlerts } from './LoanAlerts';
 import { PaymentAlert } from './PaymentAlert';
 
 interface AlertsProps {
@@ -44,7 +44,7 @@ export function Alerts({ loans }: AlertsProps): JSX.Element {
         />
       )}
       {loans.map((loan) => (
-        <LoanAlert key={loan.id} loan={loan} />
+        <LoanAlerts key={loan.id} loan={loan} />
       ))}
       {[...paymentIds].map((paymentId) => (
         <PaymentAlert key={paymentId} paymentId={paymentId} />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Calculator from 'lucide-react-native/icons/calculator';
+import Clock from 'lucide-react-native/icons/clock';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,19 +20,26 @@ interface NextInstalmentProps {
   loans: LoanWithState[];
 }
 
-export function NextInstalment({ loans }: NextInstalmentProps): JSX.Element {
+export function NextInstalment({
+  loans,
+}: NextInstalmentProps): JSX.Element | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
   const offlineReason = useOfflineReason('pay');
-  const openLoans = listPayableLoans(loans).filter(isLoanOpen);
+  const payableLoans = listPayableLoans(loans);
+  const openLoans = payableLoans.filter(isLoanOpen);
   // An overdue loan has its own alert, so it is shown here only when there is no other.
   const loan =
     openLoans.find(({ state }) => state.status === 'active') ?? openLoans[0];
 
   if (!loan?.state.nextInstalment) {
-    return <NoLoans scope={loans.length === 0 ? 'none' : 'active'} />;
+    // A borrower who owes on a closed loan is not invited to apply.
+    return payableLoans.length > 0 ? null : (
+      <NoLoans scope={loans.length === 0 ? 'none' : 'active'} />
+    );
   }
+  const { pendingPayment } = loan;
   const date = loan.state.nextInstalment.dueDate;
   return (
     <>
@@ -60,18 +68,30 @@ export function NextInstalment({ loans }: NextInstalmentProps): JSX.Element {
         </Text>
       ) : null}
       <Columns>
-        <Button
-          label={t('pay.title')}
-          icon={Wallet}
-          variant="pay"
-          isDisabled={offlineReason !== undefined}
-          onPress={() =>
-            navigation.navigate('PayLoan', {
-              loanId: loan.id,
-              option: 'next_instalment',
-            })
-          }
-        />
+        {pendingPayment ? (
+          <Button
+            label={t('home.pending')}
+            icon={Clock}
+            onPress={() =>
+              navigation.navigate('Payment', {
+                transactionId: pendingPayment.id,
+              })
+            }
+          />
+        ) : (
+          <Button
+            label={t('pay.title')}
+            icon={Wallet}
+            variant="pay"
+            isDisabled={offlineReason !== undefined}
+            onPress={() =>
+              navigation.navigate('PayLoan', {
+                loanId: loan.id,
+                option: 'next_instalment',
+              })
+            }
+          />
+        )}{' '}
         <Button
           label={t('calculator.title')}
           icon={Calculator}

@@ -3,6 +3,7 @@ import {
   formatMoney,
   type Instalment,
   type InstalmentStatus,
+  type LoanState,
 } from '@lunas/core';
 import type { LucideIcon } from 'lucide-react-native';
 import Circle from 'lucide-react-native/icons/circle';
@@ -16,34 +17,43 @@ import { sizes, tones, type Tone } from '../../../theme';
 import { joinDetails } from '../../../utils';
 import { ListRow, Pill, Text } from '../../ui';
 
-const APPEARANCES: Record<
-  InstalmentStatus | 'next',
-  { Icon: LucideIcon; tone: Tone }
-> = {
+type RowStatus = InstalmentStatus | 'next' | 'stopped';
+
+const APPEARANCES: Record<RowStatus, { Icon: LucideIcon; tone: Tone }> = {
   paid: { Icon: CircleCheck, tone: 'success' },
   overdue: { Icon: CircleAlert, tone: 'danger' },
   partial: { Icon: CircleDashed, tone: 'warning' },
   due: { Icon: CircleDot, tone: 'warning' },
   next: { Icon: CircleDot, tone: 'accent' },
+  stopped: { Icon: Circle, tone: 'neutral' },
   upcoming: { Icon: Circle, tone: 'neutral' },
 };
 
 interface InstalmentRowProps {
   instalment: Instalment;
-  isNext: boolean;
+  state: LoanState;
   onPress: () => void;
+}
+
+function getRowStatus(
+  { seq, status }: Instalment,
+  { closedOn, nextInstalment }: LoanState
+): RowStatus {
+  if (closedOn && (status === 'upcoming' || status === 'due')) {
+    return 'stopped';
+  }
+  return status === 'upcoming' && seq === nextInstalment?.seq ? 'next' : status;
 }
 
 export function InstalmentRow({
   instalment,
-  isNext,
+  state,
   onPress,
 }: InstalmentRowProps): JSX.Element {
   const { t } = useTranslation();
   const { principalPart, interestPart, feesDue, paidAmount, unpaidAmount } =
     instalment;
-  const status =
-    isNext && instalment.status === 'upcoming' ? 'next' : instalment.status;
+  const status = getRowStatus(instalment, state);
   const { Icon, tone } = APPEARANCES[status];
   return (
     <ListRow

@@ -33,7 +33,7 @@ interface KeyFigures {
   date: IsoDate | null | undefined;
 }
 
-function getKeyFigures({ state, history }: LoanWithState): KeyFigures {
+function getKeyFigures({ state }: LoanWithState): KeyFigures {
   switch (state.status) {
     case 'settled':
       return {
@@ -47,13 +47,18 @@ function getKeyFigures({ state, history }: LoanWithState): KeyFigures {
         amountLabel: t('loans.stillOwed'),
         amount: state.quote.total,
         dateLabel: t('loans.closedOn'),
-        date: history.closedOn,
+        date: state.closedOn,
       };
     case 'active':
     case 'overdue':
       return {
-        amountLabel: t('loans.principalLeft'),
-        amount: state.quote.outstandingPrincipal,
+        // Once the schedule has ended, only part of the early fee is left.
+        amountLabel: state.endedOn
+          ? t('loans.stillOwed')
+          : t('loans.principalLeft'),
+        amount: state.endedOn
+          ? state.quote.total
+          : state.quote.outstandingPrincipal,
         dateLabel:
           state.status === 'overdue'
             ? t('loans.overdueSince')

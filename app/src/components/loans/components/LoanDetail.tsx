@@ -94,7 +94,7 @@ export function LoanDetail({ loan }: LoanDetailProps): JSX.Element {
             >
               <ScheduleItemRow
                 item={item}
-                nextSeq={state.nextInstalment?.seq}
+                state={state}
                 onShowEarlier={() => setShowsEarlier(true)}
                 onSelectInstalment={showInstalment}
               />

@@ -1,4 +1,5 @@
 import type { LoanState } from '@lunas/core';
+import Clock from 'lucide-react-native/icons/clock';
 import type { JSX } from 'react';
 import type { LoanWithState } from '../../../hooks';
 import { t } from '../../../locales/i18n';
@@ -28,6 +29,21 @@ export function LoanNotices({ loan }: LoanNoticesProps): JSX.Element {
   const { state, closeReason } = loan;
   return (
     <>
+      {loan.pendingPayment && (
+        <Notice
+          tone="warning"
+          icon={Clock}
+          message={t('loans.notice.pending', {
+            amount: loan.pendingPayment.amount,
+          })}
+        />
+      )}
+      {state.endedOn && !state.settledOn ? (
+        <Notice
+          tone="warning"
+          message={t('loans.notice.feeLeft', { amount: state.quote.total })}
+        />
+      ) : null}
       {state.status === 'overdue' && (
         <Notice
           tone="danger"
@@ -44,9 +60,13 @@ export function LoanNotices({ loan }: LoanNoticesProps): JSX.Element {
       {state.status === 'closed' && (
         <Notice
           tone="warning"
-          title={t('loans.notice.closedTitle', { date: loan.history.closedOn })}
+          title={t('loans.notice.closedTitle', { date: state.closedOn })}
           message={joinSentences(
             t('loans.notice.closed', { amount: state.quote.total }),
+            state.quote.earlyFee > 0 &&
+              t('loans.notice.closedEarlyFee', {
+                amount: state.quote.earlyFee,
+              }),
             closeReason && t('loans.notice.reason', { reason: closeReason })
           )}
         />

@@ -5,7 +5,7 @@ import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOfflineReason, type LoanWithState } from '../../../hooks';
 import { Button } from '../../ui';
-import { getDefaultOption } from '../utils/selectors';
+import { listFixedOptions } from '../utils/selectors';
 
 interface LoanPayButtonProps {
   loan: LoanWithState;
@@ -32,7 +32,7 @@ export function LoanPayButton({
       />
     );
   }
-  const option = isSettlement ? 'full_settlement' : getDefaultOption(state);
+  const option = isSettlement ? 'full_settlement' : listFixedOptions(state)[0];
   const amount = getOptionAmount(state, option);
   return (
     <Button

@@ -2,6 +2,7 @@ import { formatMoney, getLastFeeFreeDate } from '@lunas/core';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LoanWithState } from '../../../hooks';
+import { describeMonthlyRate } from '../../../utils';
 import { Card, Divider, FigureRow } from '../../ui';
 
 interface QuoteLinesProps {
@@ -28,12 +29,12 @@ export function QuoteLines({ loan }: QuoteLinesProps): JSX.Element {
       {currentAccrual && (
         <FigureRow
           label={t('loans.quote.interest', {
-            date: loan.history.closedOn ?? asOf,
+            date: loan.state.closedOn ?? asOf,
           })}
           value={formatMoney(currentAccrual.interest)}
           hint={t('loans.quote.interestHint', {
             ...currentAccrual,
-            rate: loan.annualRate,
+            monthlyRate: describeMonthlyRate(loan.annualRate),
           })}
         />
       )}

@@ -1,4 +1,4 @@
-import { formatMoney } from '@lunas/core';
+import { formatMoney, type LoanState } from '@lunas/core';
 import { useNavigation } from '@react-navigation/native';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import type { JSX } from 'react';
@@ -10,14 +10,14 @@ import { InstalmentRow } from './InstalmentRow';
 
 interface ScheduleItemRowProps {
   item: ScheduleItem;
-  nextSeq: number | undefined;
+  state: LoanState;
   onShowEarlier: () => void;
   onSelectInstalment: (seq: number) => void;
 }
 
 export function ScheduleItemRow({
   item,
-  nextSeq,
+  state,
   onShowEarlier,
   onSelectInstalment,
 }: ScheduleItemRowProps): JSX.Element {
@@ -59,7 +59,7 @@ export function ScheduleItemRow({
       return (
         <InstalmentRow
           instalment={item.instalment}
-          isNext={item.instalment.seq === nextSeq}
+          state={state}
           onPress={() => onSelectInstalment(item.instalment.seq)}
         />
       );

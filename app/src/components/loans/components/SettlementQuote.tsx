@@ -1,4 +1,4 @@
-import { formatMoney, type Cents } from '@lunas/core';
+import { formatMoney } from '@lunas/core';
 import { useNavigation } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
@@ -13,22 +13,13 @@ import {
   Notice,
   Pill,
   Text,
-  type PillProps,
 } from '../../ui';
+import { describeSettlementSaving } from '../utils/describeSettlementSaving';
 import { countInstalmentsWithStatus } from '../utils/selectors';
 import { QuoteLines } from './QuoteLines';
 
 interface SettlementQuoteProps {
   loan: LoanWithState;
-}
-
-function describeSaving(saving: Cents): PillProps {
-  if (saving === 0) {
-    return { tone: 'neutral', label: t('loans.quote.same') };
-  }
-  return saving > 0
-    ? { tone: 'success', label: t('loans.quote.saves', { amount: saving }) }
-    : { tone: 'warning', label: t('loans.quote.costs', { amount: -saving }) };
 }
 
 export function SettlementQuote({ loan }: SettlementQuoteProps): JSX.Element {
@@ -48,33 +39,37 @@ export function SettlementQuote({ loan }: SettlementQuoteProps): JSX.Element {
             : t('loans.quote.today', { date })}
         </Text>
         <BigAmount amount={state.quote.total} />
-        <Pill {...describeSaving(state.settlementSaving)} />
+        {!state.closedOn && (
+          <Pill {...describeSettlementSaving(state.settlementSaving)} />
+        )}
       </HeroCard>
       <QuoteLines loan={loan} />
-      <ListCard>
-        <ListRow
-          icon={Calendar}
-          tone="neutral"
-          title={t('loans.quote.toEnd')}
-          subtitle={t('loans.quote.toEndHint', {
-            count:
-              state.instalments.length -
-              countInstalmentsWithStatus(state, 'paid'),
-          })}
-          trailing={<Text isBold>{formatMoney(state.remainingTotal)}</Text>}
-        />
-        <ListRow
-          icon={TrendingDown}
-          title={t('loans.quote.payPart')}
-          subtitle={t('loans.quote.payPartHint')}
-          onPress={() =>
-            navigation.navigate('PayLoan', {
-              loanId: loan.id,
-              option: 'custom',
-            })
-          }
-        />
-      </ListCard>
+      {!state.closedOn && !state.endedOn && (
+        <ListCard>
+          <ListRow
+            icon={Calendar}
+            tone="neutral"
+            title={t('loans.quote.toEnd')}
+            subtitle={t('loans.quote.toEndHint', {
+              count:
+                state.instalments.length -
+                countInstalmentsWithStatus(state, 'paid'),
+            })}
+            trailing={<Text isBold>{formatMoney(state.remainingTotal)}</Text>}
+          />
+          <ListRow
+            icon={TrendingDown}
+            title={t('loans.quote.payPart')}
+            subtitle={t('loans.quote.payPartHint')}
+            onPress={() =>
+              navigation.navigate('PayLoan', {
+                loanId: loan.id,
+                option: 'custom',
+              })
+            }
+          />
+        </ListCard>
+      )}
     </>
   );
 }

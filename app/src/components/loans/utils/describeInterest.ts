@@ -5,7 +5,7 @@ import {
 } from '@lunas/core';
 import type { LoanWithState } from '../../../hooks';
 import { t } from '../../../locales/i18n';
-import { describeTenure } from '../../../utils';
+import { describeMonthlyRate, describeTenure } from '../../../utils';
 
 /** Says how an instalment's interest was worked out, one step a line. */
 export function describeInterest(
@@ -16,13 +16,14 @@ export function describeInterest(
   const periodDays = countDaysBetween(periodStartDate, dueDate);
   const lastAccrualDate = endedOn && endedOn < dueDate ? endedOn : dueDate;
 
+  const monthlyRate = describeMonthlyRate(loan.annualRate);
   const lines: string[] = [
     isShorterThanMonth(loan)
       ? t('loans.instalment.interestWeeks', {
-          rate: loan.annualRate,
+          monthlyRate,
           tenure: describeTenure(loan),
         })
-      : t('loans.instalment.interestMonth', { rate: loan.annualRate }),
+      : t('loans.instalment.interestMonth', { monthlyRate }),
   ];
   if (lastAccrualDate < dueDate) {
     lines.push(

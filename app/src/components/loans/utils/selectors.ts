@@ -1,4 +1,9 @@
-import type { InstalmentStatus, LoanState } from '@lunas/core';
+import type {
+  FixedPaymentOption,
+  InstalmentStatus,
+  IsoDate,
+  LoanState,
+} from '@lunas/core';
 import type { LoanWithState } from '../../../hooks';
 
 export function isLoanOpen({ state }: LoanWithState): boolean {
@@ -13,18 +18,29 @@ export function countInstalmentsWithStatus(
     .length;
 }
 
-/** Returns the loans with money owed, the one due soonest first. */
-export function listPayableLoans(loans: LoanWithState[]): LoanWithState[] {
-  const getDueDate = ({ state }: LoanWithState): string =>
-    state.nextInstalment?.dueDate ?? '';
-  return loans
-    .filter(getDueDate)
-    .sort((left, right) => getDueDate(left).localeCompare(getDueDate(right)));
+function getNextDueDate({ state }: LoanWithState): IsoDate {
+  return state.nextInstalment?.dueDate ?? state.asOf;
 }
 
-/** Returns the option that most borrowers mean by "Pay". */
-export function getDefaultOption(
-  state: LoanState
-): 'overdue_total' | 'next_instalment' {
-  return state.overdueTotal > 0 ? 'overdue_total' : 'next_instalment';
+/** Returns the loans with money owed, the one due soonest first. */
+export function listPayableLoans(loans: LoanWithState[]): LoanWithState[] {
+  return loans
+    .filter(({ state }) => state.status !== 'settled')
+    .sort((left, right) =>
+      getNextDueDate(left).localeCompare(getNextDueDate(right))
+    );
+}
+
+/** Returns the options with a fixed amount that apply to a loan, the default first. */
+export function listFixedOptions({
+  status,
+}: LoanState): [FixedPaymentOption, ...FixedPaymentOption[]] {
+  switch (status) {
+    case 'overdue':
+      return ['overdue_total', 'next_instalment', 'full_settlement'];
+    case 'active':
+      return ['next_instalment', 'full_settlement'];
+    default:
+      return ['full_settlement'];
+  }
 }

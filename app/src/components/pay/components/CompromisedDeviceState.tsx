@@ -27,13 +27,19 @@ export function CompromisedDeviceState({
             <Text color="secondary">
               {t('pay.compromised.instructions', { ...lender })}
             </Text>
-            {loans.map(({ id, loanType, accountNumber }) => (
-              <FigureRow
-                key={id}
-                label={t(`common.loanName.${loanType}`)}
-                value={accountNumber}
-              />
-            ))}
+            {loans.map(
+              ({ id, loanType, accountNumber, principal, startDate }) => (
+                <FigureRow
+                  key={id}
+                  label={t(`common.loanName.${loanType}`)}
+                  value={accountNumber}
+                  hint={t('loans.borrowed', {
+                    amount: principal,
+                    date: startDate,
+                  })}
+                />
+              )
+            )}
           </Card>
         </Section>
       )}

@@ -79,6 +79,7 @@ export function PaymentForm({
       option,
       method,
       amount: preview.payment.amount,
+      paymentCount: loan.history.payments.length,
     },
   };
   return (

@@ -8,15 +8,9 @@ import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../../locales/i18n';
 import { spacing } from '../../../theme';
-import { countInstalmentsWithStatus } from '../../loans';
+import { countInstalmentsWithStatus, listFixedOptions } from '../../loans';
 import { ListCard, MoneyField, RadioRow, Text } from '../../ui';
 import type { PaymentSelection } from '../hooks/usePaymentSelection';
-
-const FIXED_OPTIONS: FixedPaymentOption[] = [
-  'overdue_total',
-  'next_instalment',
-  'full_settlement',
-];
 
 interface PaymentOptionsProps {
   state: LoanState;
@@ -49,25 +43,20 @@ export function PaymentOptions({
   const isCustom = selection.option === 'custom';
   return (
     <ListCard role="radiogroup" aria-label={t('pay.options')}>
-      {FIXED_OPTIONS.filter((option) => getOptionAmount(state, option) > 0).map(
-        (option) => (
-          <RadioRow
-            key={option}
-            title={t(`pay.option.${option}`)}
-            subtitle={describeOption(state, option)}
-            trailing={
-              <Text
-                isBold
-                color={option === 'overdue_total' ? 'danger' : 'text'}
-              >
-                {formatMoney(getOptionAmount(state, option))}
-              </Text>
-            }
-            isSelected={option === selection.option}
-            onSelect={() => selection.selectOption(option)}
-          />
-        )
-      )}
+      {listFixedOptions(state).map((option) => (
+        <RadioRow
+          key={option}
+          title={t(`pay.option.${option}`)}
+          subtitle={describeOption(state, option)}
+          trailing={
+            <Text isBold color={option === 'overdue_total' ? 'danger' : 'text'}>
+              {formatMoney(getOptionAmount(state, option))}
+            </Text>
+          }
+          isSelected={option === selection.option}
+          onSelect={() => selection.selectOption(option)}
+        />
+      ))}
       <View style={isCustom && styles.custom}>
         <RadioRow
           title={t('pay.option.custom')}

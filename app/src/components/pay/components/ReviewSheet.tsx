@@ -9,7 +9,7 @@ import { BigAmount, ConfirmSheet, Text } from '../../ui';
 import type { PaymentSubmission } from '../hooks/usePaymentSubmission';
 import { PreviewDetails } from './PreviewDetails';
 
-/** Fixed when the sheet opens, so that the amount cannot change under the borrower's thumb. */
+/** A snapshot taken when the sheet opens, so that a refetch cannot change the amount. */
 export interface PaymentReview {
   request: PaymentRequest;
   preview: PaymentPreview;

@@ -45,7 +45,8 @@ export function UnansweredAttemptState({
     );
   }
 
-  // Giving up is safe only once fresh data shows that the request did not arrive.
+  // Discarding needs fresh data without the payment. If the request arrives
+  // later, `paymentCount` lets only one of it and its replacement succeed.
   const canDiscard =
     loansQuery.isSuccess &&
     !loansQuery.isFetching &&

@@ -12,7 +12,7 @@ import {
 import { useMemo, useState } from 'react';
 import type { LoanWithState } from '../../../hooks';
 import { t } from '../../../locales/i18n';
-import { getDefaultOption } from '../../loans';
+import { listFixedOptions } from '../../loans';
 
 export interface PaymentSelection {
   option: PaymentOption;
@@ -51,11 +51,10 @@ export function usePaymentSelection(
   const [chosenOption, selectOption] = useState(initialOption);
   const [customText, setCustomText] = useState('');
 
-  // A chosen overdue total can fall to 0 while the screen is open.
+  // The chosen option can stop applying while the screen is open.
+  const options = [...listFixedOptions(state), 'custom'] as const;
   const option =
-    !chosenOption || chosenOption === 'overdue_total'
-      ? getDefaultOption(state)
-      : chosenOption;
+    options.find((candidate) => candidate === chosenOption) ?? options[0];
   const custom = readCustomAmount(state, customText);
   const amount =
     option === 'custom' ? custom.amount : getOptionAmount(state, option);

@@ -1,20 +1,17 @@
 import type { PaymentRequest, Transaction } from '@lunas/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import uuid from 'react-native-uuid';
 import { useStore } from 'zustand';
 import { useLender, type LoanWithState } from '../../../hooks';
 import { useRuntime } from '../../../runtime';
 import type { PaymentAttempt } from '../../../stores/paymentsStore';
-import {
-  createAttempt,
-  findAttempt,
-  sendAttempt,
-} from '../utils/paymentAttempts';
+import { findAttempt, sendAttempt } from '../utils/paymentAttempts';
 
 export interface PaymentSubmission {
   /** Resolves to null when the borrower closes the wallet sheet. */
   start: UseMutationResult<Transaction | null, Error, PaymentRequest>;
   retry: UseMutationResult<Transaction, Error, PaymentAttempt>;
-  /** A request whose first send ended with no verdict. */
+  /** A request that was sent and has no definitive response. */
   unansweredAttempt: PaymentAttempt | undefined;
 }
 
@@ -42,9 +39,10 @@ export function usePaymentSubmission(
       return null;
     }
     // A second tap that lands before the button is disabled shares the first one's key.
-    const attempt =
-      findAttempt(runtime.paymentsStore.getState(), loan.id) ??
-      createAttempt(loan, { ...request, walletToken });
+    const attempt = findAttempt(runtime.paymentsStore.getState(), loan.id) ?? {
+      idempotencyKey: uuid.v4(),
+      request: { ...request, walletToken },
+    };
     return sendAttempt(runtime, attempt);
   }
 

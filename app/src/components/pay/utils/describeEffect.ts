@@ -1,8 +1,11 @@
 import type { LoanState, PaymentPreview } from '@lunas/core';
 import { t } from '../../../locales/i18n';
+import { describeSettlementSaving } from '../../loans';
 
 /** Says what is due next once a payment is made; nothing when it settles the loan. */
 export function describeNextDue({
+  status,
+  quote,
   nextInstalment,
   overdueTotal,
   endedOn,
@@ -10,25 +13,32 @@ export function describeNextDue({
   if (!nextInstalment) {
     return undefined;
   }
-  if (overdueTotal > 0) {
-    return t('pay.effect.stillOverdue', { amount: overdueTotal });
+  if (endedOn) {
+    return t('pay.effect.feeLeft', { amount: quote.total });
   }
-  const values = {
-    amount: nextInstalment.unpaidAmount,
-    date: nextInstalment.dueDate,
-  };
-  return endedOn
-    ? t('pay.effect.feeLeft', values)
-    : t('pay.effect.next', values);
+  if (status === 'closed') {
+    return t('pay.effect.stillOwed', { amount: quote.total });
+  }
+  return overdueTotal > 0
+    ? t('pay.effect.stillOverdue', { amount: overdueTotal })
+    : t('pay.effect.next', {
+        amount: nextInstalment.unpaidAmount,
+        date: nextInstalment.dueDate,
+      });
 }
 
 export function describeSaving({
   stateAfter,
   monthsSaved,
-  interestSaved: amount,
+  netSaving: amount,
 }: PaymentPreview): string | undefined {
-  if (monthsSaved > 0 && !stateAfter.endedOn) {
-    return t('pay.effect.sooner', { count: monthsSaved, amount });
+  if (amount === 0 || stateAfter.closedOn) {
+    return undefined;
   }
-  return amount > 0 ? t('pay.effect.saves', { amount }) : undefined;
+  if (stateAfter.endedOn) {
+    return describeSettlementSaving(amount).label;
+  }
+  return monthsSaved > 0
+    ? t('pay.effect.sooner', { count: monthsSaved, amount })
+    : t('pay.effect.saves', { amount });
 }

@@ -1,5 +1,4 @@
-import type { LoanRecord, PaymentRequest, Transaction } from '@lunas/core';
-import uuid from 'react-native-uuid';
+import type { LoanRecord, Transaction } from '@lunas/core';
 import { queryKeys, type Runtime } from '../../../runtime';
 import { hasErrorCode, isOutcomeUnknown } from '../../../services/ApiError';
 import type {
@@ -15,35 +14,21 @@ export function findAttempt(
   return attempts.find(({ request }) => request.loanId === loanId);
 }
 
-export function createAttempt(
-  loan: LoanRecord,
-  request: PaymentRequest
-): PaymentAttempt {
-  return {
-    idempotencyKey: uuid.v4(),
-    request,
-    priorPaymentIds: loan.history.payments.map(({ id }) => id),
-  };
-}
-
-/** True when `loan` shows a payment that `attempt` could have started. */
+/** True when `loan` has a new or pending payment that `attempt` could have started. */
 export function hasAttemptArrived(
-  { request, priorPaymentIds }: PaymentAttempt,
+  { request }: PaymentAttempt,
   loan: LoanRecord
 ): boolean {
+  const newPayments = loan.history.payments.slice(request.paymentCount);
   return (
     loan.pendingPayment?.amount === request.amount ||
-    loan.history.payments.some(
-      (payment) =>
-        payment.request?.amount === request.amount &&
-        !priorPaymentIds.includes(payment.id)
-    )
+    newPayments.some((payment) => payment.request?.amount === request.amount)
   );
 }
 
 /**
- * Sends `attempt` once. It is stored first and kept until the server gives a
- * verdict, so a retry uses the same idempotency key even after a restart.
+ * Sends `attempt` once. It is stored first and kept until a definitive
+ * response, so a retry uses the same idempotency key even after a restart.
  */
 export async function sendAttempt(
   { services, paymentsStore, queryClient }: Runtime,

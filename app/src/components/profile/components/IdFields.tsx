@@ -11,14 +11,19 @@ import {
 } from '../../ui';
 import { applyIdMask } from '../utils/masks';
 
-/** A saved ID number is never shown in full: changing it starts from an empty field. */
+/** A saved ID number shows masked, and stays the value while nothing is typed over it. */
 export function IdFields(): JSX.Element {
   const { t } = useTranslation();
   const idType = useFormField<IdType>('idType');
   const { onChange, ...idNumber } = useFormField('idNumber');
-  const [mode, setMode] = useState<'new' | 'masked' | 'replacing'>(
-    idNumber.value ? 'masked' : 'new'
-  );
+  const [savedNumber] = useState(idNumber.value);
+  const [typedText, setTypedText] = useState(savedNumber ? undefined : '');
+
+  function changeText(text: string): void {
+    const maskedText = applyIdMask(text, idType.value);
+    setTypedText(maskedText);
+    onChange(maskedText || savedNumber);
+  }
 
   return (
     <>
@@ -31,16 +36,13 @@ export function IdFields(): JSX.Element {
           onChange={idType.onChange}
         />
       </FieldFrame>
-      {mode === 'masked' ? (
+      {typedText === undefined ? (
         <PickerField
           label={t('profile.idNumber')}
-          text={maskIdNumber(idNumber.value)}
+          text={maskIdNumber(savedNumber)}
           error={idNumber.error}
           icon={Pencil}
-          onPress={() => {
-            onChange('');
-            setMode('replacing');
-          }}
+          onPress={() => setTypedText('')}
         />
       ) : (
         <TextField
@@ -49,8 +51,10 @@ export function IdFields(): JSX.Element {
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
-          autoFocus={mode === 'replacing'}
-          onChangeText={(text) => onChange(applyIdMask(text, idType.value))}
+          autoFocus={savedNumber !== ''}
+          placeholder={savedNumber && maskIdNumber(savedNumber)}
+          value={typedText}
+          onChangeText={changeText}
         />
       )}
     </>

@@ -17,19 +17,25 @@ import {
 
 interface ProfileFormProps {
   profile: Profile;
+  /** Earlier edits to start from. */
+  unsavedValues?: Partial<ProfileValues>;
   children: ReactNode;
 }
 
 /** Holds the profile's values, validates them and saves them if they changed. */
 export function ProfileForm({
   profile,
+  unsavedValues,
   children,
 }: ProfileFormProps): JSX.Element {
   const { api } = useServices();
   const queryClient = useQueryClient();
   const today = useToday();
   // A refetch must not replace what is being typed.
-  const [initialValues] = useState(() => toProfileValues(profile));
+  const [initialValues] = useState(() => ({
+    ...toProfileValues(profile),
+    ...unsavedValues,
+  }));
   const save = useMutation({
     mutationFn: (input: ProfileInput) => api.saveProfile(input),
     onSuccess: (saved) => queryClient.setQueryData(queryKeys.profile, saved),
@@ -40,7 +46,7 @@ export function ProfileForm({
     form: FormApi<ProfileValues>
   ): Promise<SubmissionErrors> {
     try {
-      if (form.getState().dirty) {
+      if (form.getState().dirty || unsavedValues) {
         // Validation has passed, so no field is missing.
         await save.mutateAsync(toProfileInput(values) as ProfileInput);
       }

@@ -1,6 +1,7 @@
 import { applyRateCap, formatRate, type LoanTerms } from '@lunas/core';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describeMonthlyRate } from '../../../utils';
 import { FigureRow } from '../../ui';
 
 interface PricingRowsProps {
@@ -20,7 +21,9 @@ export function PricingRows({ terms }: PricingRowsProps): JSX.Element {
       <FigureRow
         label={t('schedule.rate')}
         value={t('common.yearlyRate', { rate })}
-        hint={t('schedule.rateHint', { rate })}
+        hint={t('schedule.rateHint', {
+          monthlyRate: describeMonthlyRate(rate),
+        })}
       />
       {lateFee > 0 ? (
         <FigureRow
