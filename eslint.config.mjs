@@ -88,7 +88,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['**/*.{js,jsx,mjs}'],
+    files: ['**/*.{js,mjs}'],
     languageOptions: {
       globals: globals.node,
       parserOptions: {
@@ -98,11 +98,13 @@ export default defineConfig([
     },
   },
   {
-    files: ['e2e/**/*.js'],
-    languageOptions: { globals: globals.browser },
+    files: ['e2e/**'],
+
+    // Playwright's fixtures call a function named `use`.
+
     rules: { 'react-hooks/rules-of-hooks': 'off' },
   },
-  { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
+
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
@@ -113,6 +115,11 @@ export default defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
+  },
+  {
+    // Tests carry no type annotations, and tsc skips them.
+    files: ['*/test/**', 'e2e/**'],
+    rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
   },
   {
     files: ['app/src/**'],

@@ -6,7 +6,7 @@ function createPhoneProject({ displayName, platform, testMatch, setupFile }) {
     testMatch: [`<rootDir>/test/${testMatch}`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [
-      '<rootDir>/test/setup.js',
+      '<rootDir>/test/setup.ts',
       `<rootDir>/test/${setupFile}`,
     ],
     transform: { '\\.(m?js|jsx|tsx?)$': 'babel-jest' },
@@ -23,21 +23,21 @@ module.exports = {
     createPhoneProject({
       displayName: 'app',
       platform: 'ios',
-      testMatch: '{screens,units}/*.test.js',
-      setupFile: 'support/setup.js',
+      testMatch: '{screens,units}/*.test.ts',
+      setupFile: 'support/setup.ts',
     }),
     // Each library's own JavaScript, as resolved for the platform, over fake native modules.
     ...['ios', 'android'].map((platform) =>
       createPhoneProject({
         displayName: platform,
         platform,
-        testMatch: 'native/*.test.{js,jsx}',
-        setupFile: 'native/setup.js',
+        testMatch: 'native/*.test.{ts,tsx}',
+        setupFile: 'native/setup.ts',
       })
     ),
     {
       displayName: 'projects',
-      testMatch: ['<rootDir>/test/native/projects/*.test.js'],
+      testMatch: ['<rootDir>/test/native/projects/*.test.ts'],
     },
   ],
 };

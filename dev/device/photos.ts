@@ -1,23 +1,23 @@
 import type { PhotoPickResult, Photos } from '@lunas/app';
 import { deviceStore } from './deviceState';
 
-/** The stand-in camera draws a 12-megapixel specimen card. */
+/** The stand-in camera draws a specimen card. */
 async function drawSpecimen(): Promise<PhotoPickResult> {
-  const canvas = new OffscreenCanvas(4000, 3000);
+  const canvas = new OffscreenCanvas(1000, 750);
   const context = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
   context.fillStyle = '#6b5a48';
   context.fillRect(0, 0, canvas.width, canvas.height);
   context.fillStyle = '#f3d9dd';
-  context.roundRect(400, 500, 3200, 2000, 140);
+  context.roundRect(100, 125, 800, 500, 35);
   context.fill();
   context.fillStyle = '#b9a3a8';
-  context.fillRect(640, 1100, 800, 1100);
-  for (const top of [1150, 1550, 1950]) {
-    context.fillRect(1650, top, 1600, 160);
+  context.fillRect(160, 275, 200, 275);
+  for (const top of [290, 390, 490]) {
+    context.fillRect(410, top, 400, 40);
   }
   context.fillStyle = '#333333';
-  context.font = 'bold 300px sans-serif';
-  context.fillText('SPECIMEN', 640, 920);
+  context.font = 'bold 75px sans-serif';
+  context.fillText('SPECIMEN', 160, 230);
   return {
     status: 'picked',
     uri: URL.createObjectURL(

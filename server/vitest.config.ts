@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    globalSetup: 'test/support/globalSetup.js',
+    globalSetup: 'test/support/globalSetup.ts',
     // Each file has a database of its own, so workers can reuse loaded modules.
     isolate: false,
     // Stays under PostgreSQL's default of 100 connections on any machine.

@@ -4,7 +4,7 @@ import { availableParallelism } from 'node:os';
 
 export default defineConfig({
   testDir: 'tests',
-  globalSetup: './support/globalSetup.js',
+  globalSetup: './support/globalSetup.ts',
   fullyParallel: true,
   workers: Math.min(4, availableParallelism()),
   timeout: 120_000,
