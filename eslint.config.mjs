@@ -124,6 +124,13 @@ export default defineConfig([
   {
     files: ['app/src/**'],
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "JSXExpressionContainer > Literal[value=' ']",
+          message: 'React Native cannot render text outside <Text>.',
+        },
+      ],
       'react-native/no-color-literals': 'error',
       'react-native/no-unused-styles': 'error',
     },

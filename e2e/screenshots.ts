@@ -11,7 +11,7 @@ const README_SCREENS = [
   'payment-transfer',
 ];
 
-execFileSync('playwright', ['test', 'screens.spec.ts'], {
+execFileSync('playwright', ['test', 'tests/screens'], {
   stdio: 'inherit',
   env: { ...process.env, SCREENSHOT_DIRECTORY: OUTPUT_DIRECTORY },
 });

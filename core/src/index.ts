@@ -27,7 +27,6 @@ export {
 } from './loan/loanState';
 export * from './loan/progress';
 export type { Quote } from './loan/quote';
-export type { AppliedPayment } from './loan/replay';
 
 // Payments
 export * from './payments/deadlines';

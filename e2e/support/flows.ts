@@ -1,4 +1,5 @@
-import { expect } from '@playwright/test';
+import { createEmail } from './Borrower';
+import { START_TIME, expect } from './fixtures';
 
 /** From the Pay screen, with an option chosen. */
 export async function startTransfer(app) {
@@ -82,4 +83,10 @@ export async function dropNextReply(app, urlPattern) {
     },
     { times: 1 }
   );
+}
+
+export async function signInWithSample(app, seedBorrower) {
+  const email = createEmail();
+  await seedBorrower(app.backend, email, START_TIME.slice(0, 10));
+  await app.signIn(email);
 }

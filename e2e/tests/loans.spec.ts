@@ -168,7 +168,7 @@ test('transactions filter by loan and type', async ({
   await app.pressButtons(/^Type, /);
   await app.selectOption('Payouts');
   await expect(page.getByRole('button', { name: /S\$/ })).toHaveText([
-    /^Loan paid out15 Jan · Business loan/,
+    /^Payout15 Jan · Business loan/,
   ]);
 });
 
@@ -188,6 +188,6 @@ test('transactions load more pages as they scroll', async ({
   await app.pressButtons(/^Transactions/);
   await expect(async () => {
     await page.mouse.wheel(0, 2000);
-    expect(await app.getText('Loan paid out').count()).toBe(1);
+    expect(await app.getText(/^Payout$/).count()).toBe(1);
   }).toPass({ intervals: [200] });
 });

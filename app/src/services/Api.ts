@@ -25,7 +25,7 @@ export interface TransactionFilter {
   type?: TransactionType;
 }
 
-export interface DocumentUpload {
+interface DocumentUpload {
   id: string;
   kind: DocumentKind;
   file: UploadFile;

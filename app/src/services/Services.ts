@@ -28,7 +28,7 @@ export interface Clipboard {
   copyText(text: string): void;
 }
 
-export interface SharedFile {
+interface SharedFile {
   /** With its extension. */
   fileName: string;
   mediaType: 'application/pdf' | 'image/png';

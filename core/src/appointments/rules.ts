@@ -3,7 +3,7 @@ import { addCalendarDays, type IsoDate, type Timestamp } from '../units/dates';
 
 export const APPOINTMENT_DURATION_MINUTES = 30;
 export const CHANGE_CUTOFF_HOURS = 2;
-export const BOOKING_WINDOW_DAYS = 60;
+const BOOKING_WINDOW_DAYS = 60;
 
 /** Returns the last instant at which an appointment can be cancelled or moved. */
 export function getChangeDeadline(startAt: Date | Timestamp): Date {

@@ -19,7 +19,6 @@ export const TRANSACTION_TYPES = [
 export type TransactionType = (typeof TRANSACTION_TYPES)[number];
 
 export const TRANSACTION_STATUSES = ['pending', 'succeeded', 'failed'] as const;
-export type TransactionStatus = (typeof TRANSACTION_STATUSES)[number];
 
 export const APP_PAYMENT_METHODS = ['wallet', 'bank_transfer'] as const;
 export type AppPaymentMethod = (typeof APP_PAYMENT_METHODS)[number];

@@ -28,7 +28,7 @@ export interface FeeWaiver {
   kind: FeeKind;
 }
 
-export interface Refund {
+interface Refund {
   amount: Cents;
   refundedAt: Timestamp;
 }

@@ -18,7 +18,7 @@ export const LOAN_STATUSES = [
 export type LoanStatus = (typeof LOAN_STATUSES)[number];
 
 /** The late fee that falls next if nothing more is paid. */
-export interface NextLateFee {
+interface NextLateFee {
   /** The last day to pay without it. */
   dueDate: IsoDate;
   chargedOn: IsoDate;

@@ -12,7 +12,7 @@ import {
 import { getCurrentRow, getPeriod, sumPaid, type Ledger } from './ledger';
 
 /** The interest that the current period has earned so far. */
-export interface CurrentAccrual {
+interface CurrentAccrual {
   interest: Cents;
   elapsedDays: number;
   periodDays: number;

@@ -2,7 +2,7 @@ import { formatPlainAmount } from '../text/format';
 import type { IsoDate } from '../units/dates';
 import type { Cents } from '../units/money';
 
-export const MAX_PAYNOW_AMOUNT: Cents = 200_000_00;
+const MAX_PAYNOW_AMOUNT: Cents = 200_000_00;
 
 const MAX_NAME_LENGTH = 25;
 const REFERENCE_PATTERN = /^[A-Za-z0-9]{1,25}$/;

@@ -6,9 +6,9 @@ import { parseMobileNumber } from './phone';
 
 export const MIN_AGE_YEARS = 18;
 const MAX_AGE_YEARS = 120;
-export const MAX_MONTHLY_INCOME: Cents = 10_000_000_00;
+const MAX_MONTHLY_INCOME: Cents = 10_000_000_00;
 
-export type ProfileError =
+type ProfileError =
   | IdNumberError
   | 'required'
   | 'under_minimum_age'

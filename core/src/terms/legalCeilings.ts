@@ -8,7 +8,7 @@ export const MAX_LATE_FEE: Cents = 60_00;
 export type CeilingViolation =
   'late_fee_above_ceiling' | 'interest_above_principal';
 
-export function hasLegalCeilings(loanType: LoanType): boolean {
+function hasLegalCeilings(loanType: LoanType): boolean {
   return loanType !== 'business';
 }
 

@@ -41,7 +41,7 @@ export function formatRate(rate: BasisPoints): string {
   return `${rate / 100}%`;
 }
 
-export function formatMonth(date: IsoDate): string {
+function formatMonth(date: IsoDate): string {
   return MONTH_NAMES[Number(date.slice(5, 7)) - 1] ?? '';
 }
 

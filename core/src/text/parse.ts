@@ -1,6 +1,6 @@
 import type { BasisPoints, Cents } from '../units/money';
 
-export type ParseError = 'required' | 'not_a_number' | 'too_many_decimals';
+type ParseError = 'required' | 'not_a_number' | 'too_many_decimals';
 
 export type ParseResult<Value> =
   | { value: Value; error?: undefined }

@@ -28,7 +28,7 @@ export interface RouteInput<R extends Route> {
   ipAddress: string;
 }
 
-export type Handler<R extends Route, Caller> = (
+type Handler<R extends Route, Caller> = (
   context: Context,
   input: RouteInput<R> & Caller
 ) => Promise<RouteResponse<R>>;

@@ -1,5 +1,6 @@
 import type { Transaction } from '@lunas/core';
-import { useState, type JSX } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLoans } from '../../hooks';
@@ -10,7 +11,7 @@ import { ListScreen, QueryFallback } from '../ui';
 import { NoTransactions } from './components/NoTransactions';
 import { TransactionFilters } from './components/TransactionFilters';
 import { TransactionRow } from './components/TransactionRow';
-import { useTransactions } from './hooks/useTransactions';
+import { trimCachedPages, useTransactions } from './hooks/useTransactions';
 
 function matchesFilter(
   { loanId, type }: Transaction,
@@ -37,6 +38,9 @@ export function TransactionsScreen({
     (!query.data && transactions.length === 0) ||
     query.isFetchingNextPage ||
     query.isFetchNextPageError;
+
+  const queryClient = useQueryClient();
+  useEffect(() => () => trimCachedPages(queryClient), [queryClient]);
 
   return (
     <ListScreen

@@ -1,4 +1,5 @@
 import type { JSX, ReactNode } from 'react';
+import { Columns } from './Columns';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -7,6 +8,8 @@ export interface FieldFrameProps {
   label: string;
   /** Follows the label, as in "Tenure · 3–60". */
   limits?: string;
+  /** Shown beside the control, in place of the label above it. */
+  inlineLabel?: ReactNode;
   hint?: string;
   error?: string;
 }
@@ -15,6 +18,7 @@ export interface FieldFrameProps {
 export function FieldFrame({
   label,
   limits,
+  inlineLabel,
   hint,
   error,
   children,
@@ -23,10 +27,19 @@ export function FieldFrame({
   useAnnouncement(error);
   return (
     <Stack gap="xs">
-      <Text variant="small" color="muted">
-        {limits ? `${label} · ${limits}` : label}
-      </Text>
-      {children}
+      {inlineLabel ? (
+        <Columns>
+          {inlineLabel}
+          {children}
+        </Columns>
+      ) : (
+        <>
+          <Text variant="small" color="muted">
+            {limits ? `${label} · ${limits}` : label}
+          </Text>
+          {children}
+        </>
+      )}
       {message ? (
         <Text variant="small" color={error ? 'danger' : 'muted'}>
           {message}

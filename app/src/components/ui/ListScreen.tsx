@@ -9,6 +9,9 @@ import { spacing } from '../../theme';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { usePullToRefresh } from './usePullToRefresh';
 
+/** About three rows are rendered beyond each edge of the screen. */
+const DRAW_DISTANCE = 200;
+
 interface ListScreenProps<Item> extends ScreenFrameProps {
   list: FlashListProps<Item>;
   /** The list scrolls to its top when this changes. */
@@ -34,6 +37,7 @@ export function ListScreen<Item>({
     <ScreenFrame {...frameProps}>
       <FlashList
         ref={listRef}
+        drawDistance={DRAW_DISTANCE}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -21,6 +21,7 @@ export interface TextFieldProps
 export function TextField({
   label,
   limits,
+  inlineLabel,
   hint,
   error,
   prefix,
@@ -31,7 +32,13 @@ export function TextField({
 }: TextFieldProps): JSX.Element {
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <FieldFrame label={label} limits={limits} hint={hint} error={error}>
+    <FieldFrame
+      label={label}
+      limits={limits}
+      inlineLabel={inlineLabel}
+      hint={hint}
+      error={error}
+    >
       <View
         style={[
           fieldStyles.box,

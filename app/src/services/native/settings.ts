@@ -1,6 +1,6 @@
 import Config from 'react-native-config';
 
-export interface GooglePaySettings {
+interface GooglePaySettings {
   gateway: string;
   gatewayMerchantId: string;
   isTestEnvironment: boolean;

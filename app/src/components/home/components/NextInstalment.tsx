@@ -91,7 +91,7 @@ export function NextInstalment({
               })
             }
           />
-        )}{' '}
+        )}
         <Button
           label={t('calculator.title')}
           icon={Calculator}

@@ -53,7 +53,7 @@ export function FailedPayment({ payment }: FailedPaymentProps): JSX.Element {
         amount={payment.amount}
         {...describeFailure(payment)}
       />
-      {isLendersDecision && reason ? (
+      {failureKind !== 'cancelled' && reason ? (
         <Notice message={t('loans.notice.reason', { reason })} />
       ) : null}
       <TransactionFacts transaction={payment} />

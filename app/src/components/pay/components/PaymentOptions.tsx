@@ -41,6 +41,13 @@ export function PaymentOptions({
   selection,
 }: PaymentOptionsProps): JSX.Element {
   const isCustom = selection.option === 'custom';
+  const customRow = (
+    <RadioRow
+      title={t('pay.option.custom')}
+      isSelected={isCustom}
+      onSelect={() => selection.selectOption('custom')}
+    />
+  );
   return (
     <ListCard role="radiogroup" aria-label={t('pay.options')}>
       {listFixedOptions(state).map((option) => (
@@ -57,25 +64,23 @@ export function PaymentOptions({
           onSelect={() => selection.selectOption(option)}
         />
       ))}
-      <View style={isCustom && styles.custom}>
-        <RadioRow
-          title={t('pay.option.custom')}
-          isSelected={isCustom}
-          onSelect={() => selection.selectOption('custom')}
-        />
-        {isCustom && (
+      <View style={styles.custom}>
+        {isCustom ? (
           <MoneyField
+            inlineLabel={customRow}
             label={t('pay.customAmount')}
-            limits={t('pay.customLimits', { max: state.quote.total })}
+
             autoFocus
             value={selection.customText}
             error={selection.customError}
             onChange={selection.setCustomText}
           />
+        ) : (
+          customRow
         )}
       </View>
     </ListCard>
   );
 }
 
-const styles = StyleSheet.create({ custom: { paddingBottom: spacing.lg } });
+const styles = StyleSheet.create({ custom: { paddingVertical: spacing.sm } });

@@ -11,7 +11,7 @@ import {
 } from '@lunas/core';
 import { t } from '../../../locales/i18n';
 
-export type ProfileField = keyof ProfileInput;
+type ProfileField = keyof ProfileInput;
 
 export interface ProfileValues extends Partial<
   Omit<ProfileInput, 'monthlyIncome'>

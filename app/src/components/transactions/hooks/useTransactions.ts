@@ -2,10 +2,13 @@ import type { Page, Transaction } from '@lunas/core';
 import {
   useInfiniteQuery,
   type InfiniteData,
+  type QueryClient,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { queryKeys, useServices } from '../../../runtime';
 import type { TransactionFilter } from '../../../services/Api';
+
+const RETAINED_PAGE_COUNT = 4;
 
 export function flattenPages({
   pages,
@@ -25,4 +28,18 @@ export function useTransactions(
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: flattenPages,
   });
+}
+
+/** Drops the oldest cached pages, because each refetch requests every cached page again. */
+export function trimCachedPages(queryClient: QueryClient): void {
+  queryClient.setQueriesData<InfiniteData<Page<Transaction>>>(
+    { queryKey: queryKeys.transactionList },
+    (data) =>
+      data && data.pages.length > RETAINED_PAGE_COUNT
+        ? {
+            pages: data.pages.slice(0, RETAINED_PAGE_COUNT),
+            pageParams: data.pageParams.slice(0, RETAINED_PAGE_COUNT),
+          }
+        : undefined
+  );
 }
