@@ -104,6 +104,7 @@ function checkBundle(platform: Platform, outputDirectory: string): void {
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
+    '--reset-cache',
     '--max-workers=2',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
