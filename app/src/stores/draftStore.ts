@@ -67,6 +67,10 @@ export function createDraftStore({
   crashReporter,
 }: Services): StoreApi<DraftState> {
   async function writeDraft(text: string): Promise<void> {
+    // With no draft in memory, as after a failed read, the file must not be overwritten.
+    if (!store.getState().draft) {
+      return;
+    }
     const hasSaveFailed = await draftFiles.writeDraft(text).then(
       () => false,
       () => true

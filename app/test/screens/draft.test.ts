@@ -97,6 +97,20 @@ test('denied photo access links to Settings', async () => {
   expect(services.device.openAppSettings).toHaveBeenCalled();
 });
 
+test('a failed read does not overwrite the stored draft', async () => {
+  await screen.unmountAsync();
+  jest
+    .spyOn(services.draftFiles, 'readDraft')
+    .mockRejectedValueOnce(new Error('EIO'));
+  await renderApp(services);
+  await waitFor(() =>
+    expect(services.crashReporter.reportError).toHaveBeenCalled()
+  );
+  expect(JSON.parse(await services.draftFiles.readDraft())).toEqual(
+    storedDraft
+  );
+});
+
 test('a draft that cannot be written says so', async () => {
   services.draftFiles.writeDraft = () => Promise.reject(new Error('ENOSPC'));
   await pressButtons(/^Documents/);
