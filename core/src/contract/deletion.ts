@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { idSchema, timestampSchema } from './primitives';
 
-/** How long records are kept after a loan ends, or after an application that led to none. */
+/** The statutory retention period of loan and application records. */
 export const RETENTION_YEARS = 5;
 
 export const deletionRequestSchema = z.object({

@@ -12,7 +12,7 @@ interface InstalmentSheetProps {
   onClose: () => void;
 }
 
-/** How an instalment was worked out, and what has been paid on it. */
+/** The calculation and the paid amount of one instalment. */
 export function InstalmentSheet({
   loan,
   instalment,
