@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
   container: { gap: spacing.xxs },
   line: { flexDirection: 'row', gap: spacing.md },
   label: { flex: 1 },
-  value: { maxWidth: '62%', textAlign: 'right' },
+  value: { maxWidth: '70%', textAlign: 'right' },
 });
