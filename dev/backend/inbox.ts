@@ -13,6 +13,8 @@ export interface InboxMessage {
   to: string;
   subject: string;
   text: string;
+  /** Set on a sign-in mail. */
+  code: string | undefined;
   receivedAt: string;
 }
 
@@ -43,7 +45,15 @@ export async function startInbox(
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         const to = envelope.rcptTo.map(({ address }) => address).join(', ');
         const receivedAt = clock().toISOString();
-        messages.unshift({ id: randomUUID(), to, subject, text, receivedAt });
+        const code = CODE_PATTERN.exec(text)?.[1];
+        messages.unshift({
+          id: randomUUID(),
+          to,
+          subject,
+          text,
+          code,
+          receivedAt,
+        });
         events.emit('message');
         callback();
       }, callback);
@@ -57,13 +67,13 @@ export async function startInbox(
   function takeCode(email: string): string | undefined {
     const address = email.trim().toLowerCase();
     const message = messages.find(
-      ({ to, text }) => to === address && CODE_PATTERN.test(text)
+      ({ to, code }) => to === address && code !== undefined
     );
     if (!message || returnedMessages.has(message)) {
       return undefined;
     }
     returnedMessages.add(message);
-    return message.text.match(CODE_PATTERN)?.[1];
+    return message.code;
   }
 
   async function waitForCode(email: string): Promise<string> {

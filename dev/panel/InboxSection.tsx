@@ -34,20 +34,17 @@ export function InboxSection(): JSX.Element {
         {messages.length === 0 && (
           <p>Sign-in codes and receipts arrive here.</p>
         )}
-        {messages.map(({ id, to, subject, text, receivedAt }) => {
-          const code = /code is (\d{6})/.exec(text)?.[1];
-          return (
-            <details key={id}>
-              <summary>
-                {subject} {code && renderCopyButton(code)}
-                <small>
-                  {to} · {formatTime(receivedAt)}
-                </small>
-              </summary>
-              <pre>{text}</pre>
-            </details>
-          );
-        })}
+        {messages.map(({ id, to, subject, text, code, receivedAt }) => (
+          <details key={id}>
+            <summary>
+              {subject} {code && renderCopyButton(code)}
+              <small>
+                {to} · {formatTime(receivedAt)}
+              </small>
+            </summary>
+            <pre>{text}</pre>
+          </details>
+        ))}
       </section>
     </>
   );

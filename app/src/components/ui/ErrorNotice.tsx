@@ -1,8 +1,7 @@
 import type { JSX } from 'react';
 import { ApiError, type ApiErrorCode } from '../../services/ApiError';
 import { describeError } from '../../utils';
-import { Notice } from './Notice';
-import { useAnnouncement } from './useAnnouncement';
+import { ErrorMessage } from './ErrorMessage';
 
 export type ErrorMessages = Partial<Record<ApiErrorCode, string>>;
 
@@ -15,10 +14,9 @@ interface ErrorNoticeProps {
 export function ErrorNotice({
   error,
   messages,
-}: ErrorNoticeProps): JSX.Element | null {
+}: ErrorNoticeProps): JSX.Element {
   const specificMessage =
     error instanceof ApiError ? messages?.[error.code] : undefined;
   const message = error ? (specificMessage ?? describeError(error)) : undefined;
-  useAnnouncement(message);
-  return message ? <Notice tone="danger" message={message} /> : null;
+  return <ErrorMessage message={message} />;
 }

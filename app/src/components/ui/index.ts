@@ -11,6 +11,7 @@ export { DateField } from './DateField';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
+export { ErrorMessage } from './ErrorMessage';
 export { ErrorNotice } from './ErrorNotice';
 export { FieldFrame } from './FieldFrame';
 export { FigureRow } from './FigureRow';

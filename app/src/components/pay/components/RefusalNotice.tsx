@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import { t } from '../../../locales/i18n';
 import { hasErrorCode, isOutcomeUnknown } from '../../../services/ApiError';
-import { Notice, useAnnouncement } from '../../ui';
+import { ErrorMessage } from '../../ui';
 
 interface RefusalNoticeProps {
   error: Error | null;
@@ -17,11 +17,8 @@ function describeRefusal(error: Error): string {
 }
 
 /** Shown only when it is certain that no money moved. */
-export function RefusalNotice({
-  error,
-}: RefusalNoticeProps): JSX.Element | null {
+export function RefusalNotice({ error }: RefusalNoticeProps): JSX.Element {
   const message =
     error && !isOutcomeUnknown(error) ? describeRefusal(error) : undefined;
-  useAnnouncement(message);
-  return message ? <Notice tone="danger" message={message} /> : null;
+  return <ErrorMessage message={message} />;
 }

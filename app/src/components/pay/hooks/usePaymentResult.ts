@@ -4,7 +4,7 @@ import {
   type Transaction,
 } from '@lunas/core';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useLoan } from '../../../hooks';
 import { useRuntime } from '../../../runtime';
 import { useTransaction } from '../../transactions';
@@ -31,8 +31,12 @@ export function usePaymentResult(paymentId: string): PaymentResult {
     }
   }, [status, paymentId, paymentsStore]);
 
-  const outcome = loan?.history.payments.some(({ id }) => id === paymentId)
-    ? computePaymentOutcome(loan, loan.history, paymentId)
-    : undefined;
+  const outcome = useMemo(
+    () =>
+      loan?.history.payments.some(({ id }) => id === paymentId)
+        ? computePaymentOutcome(loan, loan.history, paymentId)
+        : undefined,
+    [loan, paymentId]
+  );
   return { paymentQuery, outcome, isFirstView };
 }

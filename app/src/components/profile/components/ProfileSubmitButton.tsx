@@ -1,8 +1,8 @@
-import { profileInputSchema } from '@lunas/core';
 import { useEffect, useEffectEvent, type JSX } from 'react';
 import { useForm, useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, useAnnouncement } from '../../ui';
+import { Button, ErrorMessage } from '../../ui';
+import { PROFILE_FIELDS } from '../utils/profileValues';
 
 interface ProfileSubmitButtonProps {
   label: string;
@@ -34,13 +34,11 @@ export function ProfileSubmitButton({
     }
   }, [submitSucceeded]);
 
-  const invalidFields = profileInputSchema
-    .keyof()
-    .options.filter(
-      (field) =>
-        submitFailed &&
-        (errors?.[field] || (!dirtySinceLastSubmit && submitErrors?.[field]))
-    );
+  const invalidFields = PROFILE_FIELDS.filter(
+    (field) =>
+      submitFailed &&
+      (errors?.[field] || (!dirtySinceLastSubmit && submitErrors?.[field]))
+  );
   const message: string | undefined =
     invalidFields.length > 0
       ? t('profile.fixErrors', {
@@ -49,11 +47,10 @@ export function ProfileSubmitButton({
             .join(', '),
         })
       : submitError;
-  useAnnouncement(message);
 
   return (
     <>
-      {message ? <Notice tone="danger" message={message} /> : null}
+      <ErrorMessage message={message} />
       <Button label={label} isBusy={submitting} onPress={form.submit} />
     </>
   );

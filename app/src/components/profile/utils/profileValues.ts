@@ -11,6 +11,8 @@ import {
 } from '@lunas/core';
 import { t } from '../../../locales/i18n';
 
+export const PROFILE_FIELDS = profileInputSchema.keyof().options;
+
 type ProfileField = keyof ProfileInput;
 
 export interface ProfileValues extends Partial<
@@ -61,7 +63,7 @@ export function describeFieldErrors(
   values: ProfileValues
 ): FieldMessages {
   const messages: FieldMessages = {};
-  for (const field of profileInputSchema.keyof().options) {
+  for (const field of PROFILE_FIELDS) {
     const reason = reasons[field];
     if (reason) {
       messages[field] = describeReason(field, reason, values);
